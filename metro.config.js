@@ -1,11 +1,10 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Anchored to the project root, because dependencies have `server` directories of their own.
+const createDirectoryPattern = directoryName =>
+  new RegExp(`^${path.join(__dirname, directoryName, path.sep).replace(/\W/g, '\\$&')}`);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: ['server', 'output'].map(createDirectoryPattern) },
+});

@@ -1,0 +1,9 @@
+export const SECOND_MS = 1_000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+/** Always 86,400 seconds: no deadline depends on a time zone. */
+export const DAY_MS = 24 * HOUR_MS;
+
+export function addMilliseconds(time: Date, durationMs: number): Date {
+  return new Date(time.getTime() + durationMs);
+}

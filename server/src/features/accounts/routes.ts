@@ -1,0 +1,56 @@
+import { defineRoute } from '../../http/route.js';
+import { getUser } from './get-user.js';
+import { sessionSchema, signInSchema, signUpSchema, userSchema } from './schemas.js';
+import { deleteSession } from './sessions.js';
+import { signIn } from './sign-in.js';
+import { signUp } from './sign-up.js';
+
+export const accountRoutes = [
+  defineRoute(
+    {
+      method: 'post',
+      path: '/auth/signup',
+      operationId: 'signUp',
+      summary: 'Create an account and a session',
+      access: 'public',
+      body: signUpSchema,
+      response: sessionSchema,
+      errorStatuses: [403, 409, 429],
+    },
+    (dependencies, { body, request }) => signUp(dependencies, body, request.ip),
+  ),
+  defineRoute(
+    {
+      method: 'post',
+      path: '/auth/login',
+      operationId: 'signIn',
+      summary: 'Create a session',
+      access: 'public',
+      body: signInSchema,
+      response: sessionSchema,
+      errorStatuses: [401, 429],
+    },
+    (dependencies, { body, request }) => signIn(dependencies, body, request.ip),
+  ),
+  defineRoute(
+    {
+      method: 'post',
+      path: '/auth/logout',
+      operationId: 'signOut',
+      summary: 'Revoke this session',
+      access: 'member',
+    },
+    ({ db }, { user }) => deleteSession(db, user.tokenHash),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/me',
+      operationId: 'getCurrentUser',
+      summary: 'Get the signed-in member',
+      access: 'member',
+      response: userSchema,
+    },
+    ({ db }, { user }) => getUser(db, user.id),
+  ),
+];

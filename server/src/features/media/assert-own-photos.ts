@@ -1,0 +1,24 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.js';
+import { photos } from '../../db/schema/media.js';
+import { InvalidInputError } from '../../http/errors.js';
+import { parsePhotoId } from './photo-urls.js';
+
+/** Also locks the photo rows, so that none is deleted before the listing commits. */
+export async function assertOwnPhotos(
+  tx: Transaction,
+  userId: string,
+  photoUrls: string[],
+): Promise<void> {
+  const photoIds = photoUrls.flatMap(photoUrl => parsePhotoId(photoUrl) ?? []);
+  const ownPhotos = await tx
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(eq(photos.userId, userId), inArray(photos.id, photoIds)))
+    .for('key share');
+  if (ownPhotos.length !== new Set(photoUrls).size) {
+    throw new InvalidInputError({
+      photoUrls: 'A photo is no longer available. Remove it and add it again.',
+    });
+  }
+}

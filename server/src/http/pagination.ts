@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+export const PAGE_SIZE = 20;
+const MAX_PAGE = 500;
+const PAGE_MESSAGE = `The page must be from 1 to ${MAX_PAGE}.`;
+
+export interface Page<Item> {
+  items: Item[];
+  nextPage: number | null;
+}
+
+interface OrderedQuery<Row> {
+  limit(rowCount: number): { offset(rowCount: number): PromiseLike<Row[]> };
+}
+
+export const pageQuerySchema = z.object({
+  page: z.coerce
+    .number(PAGE_MESSAGE)
+    .int(PAGE_MESSAGE)
+    .min(1, PAGE_MESSAGE)
+    .max(MAX_PAGE, PAGE_MESSAGE)
+    .default(1),
+});
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextPage: z.ZodNullable<z.ZodInt> }> {
+  return z.object({ items: z.array(itemSchema), nextPage: z.int().nullable() });
+}
+
+export async function fetchPage<Row>(query: OrderedQuery<Row>, page: number): Promise<Page<Row>> {
+  // The extra row tells whether another page exists.
+  const rows = await query.limit(PAGE_SIZE + 1).offset((page - 1) * PAGE_SIZE);
+  const hasNextPage = rows.length > PAGE_SIZE && page < MAX_PAGE;
+  return { items: rows.slice(0, PAGE_SIZE), nextPage: hasNextPage ? page + 1 : null };
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, mapRow: (row: Row) => Item): Page<Item> {
+  return { items: page.items.map(mapRow), nextPage: page.nextPage };
+}

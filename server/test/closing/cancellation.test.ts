@@ -1,0 +1,98 @@
+import { describe, expect, it } from 'vitest';
+import {
+  createDrawnListing,
+  createFilledListing,
+  createLiveListing,
+  holdAndPurchaseSpots,
+} from '../support/listings.js';
+import { expectBalancedLedger } from '../support/races.js';
+import { clock, randomSource } from '../support/test-server.js';
+import { createReviewer, createUser, getBalanceCents, getJson } from '../support/users.js';
+
+describe('by the seller', () => {
+  const cancelListing = (user, listing) => user.client.post(`/listings/${listing.id}/cancel`);
+
+  it('cancels a live listing with no sold spot', async () => {
+    const listing = await createLiveListing();
+
+    const { body } = await cancelListing(listing.seller, listing);
+
+    expect(body.state).toBe('cancelled');
+  });
+
+  it('is refused once a spot is sold', async () => {
+    const listing = await createLiveListing();
+    await holdAndPurchaseSpots(await createUser({ balanceCents: 1_000 }), listing, [1]);
+
+    await cancelListing(listing.seller, listing).expect(409);
+  });
+
+  it('is refused for another member', async () => {
+    await cancelListing(await createUser(), await createLiveListing()).expect(403);
+  });
+});
+
+describe('by a reviewer', () => {
+  const cancelListing = (reviewer, listing, reason = 'Counterfeit item') =>
+    reviewer.client.post(`/listings/${listing.id}/cancel`).send({ reason });
+
+  it('refunds every buyer', async () => {
+    const listing = await createLiveListing();
+    const buyer = await createUser({ balanceCents: 1_000 });
+    await holdAndPurchaseSpots(buyer, listing, [1]);
+
+    await cancelListing(await createReviewer(), listing);
+
+    expect(await getBalanceCents(buyer)).toBe(1_000);
+    await expectBalancedLedger();
+  });
+
+  it('shows the reason to every member', async () => {
+    const listing = await createLiveListing();
+
+    await cancelListing(await createReviewer(), listing);
+
+    expect((await getJson(await createUser(), `/listings/${listing.id}`)).cancelReason).toBe(
+      'Counterfeit item',
+    );
+  });
+
+  it('requires a reason', async () => {
+    const listing = await createLiveListing();
+    const reviewer = await createReviewer();
+
+    await reviewer.client.post(`/listings/${listing.id}/cancel`).expect(400);
+  });
+
+  it('reaches a listing in the other currency', async () => {
+    await cancelListing(await createReviewer({ country: 'CA' }), await createLiveListing()).expect(
+      200,
+    );
+  });
+
+  it("follows the seller's rule on their own listing", async () => {
+    const listing = await createLiveListing({ seller: await createReviewer() });
+    await holdAndPurchaseSpots(await createUser({ balanceCents: 1_000 }), listing, [1]);
+
+    await cancelListing(listing.seller, listing).expect(409);
+  });
+
+  it('is refused for a filled listing whose draw has not failed', async () => {
+    await cancelListing(await createReviewer(), await createFilledListing()).expect(409);
+  });
+
+  it.each([
+    ['2027-01-11T11:59:59Z', 409],
+    ['2027-01-11T12:00:00Z', 200],
+  ])(
+    'answers at %s with %i for a draw failing since January 10 at noon',
+    async (time, expectedStatus) => {
+      randomSource.isFailing = true;
+      const listing = await createDrawnListing();
+
+      clock.setTime(time);
+
+      await cancelListing(await createReviewer(), listing).expect(expectedStatus);
+    },
+  );
+});

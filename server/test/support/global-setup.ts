@@ -1,0 +1,16 @@
+import { randomBytes } from 'node:crypto';
+import { pino } from 'pino';
+import { exitWithError } from '../../dev/exit-with-error.js';
+import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/postgres.js';
+import { createDatabase } from '../../src/db/database.js';
+import { migrateDatabase } from '../../src/db/migrate.js';
+
+/** Migrates one template database, which each test file clones. */
+export default async function createTemplateDatabase(project) {
+  const templateName = `spotlot_test_${randomBytes(6).toString('hex')}`;
+  await createDatabaseIfMissing(templateName).catch(exitWithError);
+  const db = createDatabase(getDatabaseUrl(templateName), pino({ level: 'silent' }));
+  await migrateDatabase(db).finally(() => db.$client.end());
+  project.provide('templateName', templateName);
+  return () => dropDatabase(templateName);
+}

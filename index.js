@@ -1,9 +1,14 @@
-/**
- * @format
- */
-
+import { API_BASE_URL } from '@env';
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { deviceServices } from './src/native/deviceServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const PhoneApp = () => (
+  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <App apiBaseUrl={API_BASE_URL ?? 'http://127.0.0.1:3000'} deviceServices={deviceServices} />
+  </SafeAreaProvider>
+);
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -26,8 +26,8 @@ export async function createDevelopmentDependencies(
   const dataDirectory = getDataDirectory(databaseName);
   const config = createDevelopmentConfig({
     PUBLIC_URL: serverUrl,
-    MEDIA_DIRECTORY: path.join(dataDirectory, 'media'),
     ...process.env,
+    MEDIA_DIRECTORY: path.join(dataDirectory, 'media'),
   });
   const logger = pino({ level: developmentSettings.LOG_LEVEL });
   const db = createDatabase(getDatabaseUrl(databaseName), logger);

@@ -246,6 +246,7 @@ CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--
 CREATE UNIQUE INDEX "users_email_key" ON "users" USING btree (lower("email"));--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle_key" ON "users" USING btree (lower("handle"));--> statement-breakpoint
 CREATE INDEX "listings_seller_index" ON "listings" USING btree ("seller_id","sequence");--> statement-breakpoint
+CREATE INDEX "listings_seller_state_index" ON "listings" USING btree ("seller_id","state","sequence");--> statement-breakpoint
 CREATE INDEX "listings_review_queue_index" ON "listings" USING btree ("submitted_at","sequence") WHERE "listings"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "listings_ticket_due_index" ON "listings" USING btree ("ticket_due_at") WHERE "listings"."ticket_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "listings_expiry_due_index" ON "listings" USING btree ("expiry_due_at") WHERE "listings"."expiry_due_at" is not null;--> statement-breakpoint

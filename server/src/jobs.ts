@@ -1,13 +1,24 @@
-import { expireListings } from './features/closing/expire-listings.js';
-import { createDueTickets } from './features/draws/create-tickets.js';
-import { runDueDraws } from './features/draws/run-draws.js';
-import { reconcileTopups } from './features/payments/reconcile-topups.js';
+import { cleanupJobs } from './features/cleanup/jobs.js';
+import { closingJobs } from './features/closing/jobs.js';
+import { deletionJobs } from './features/deletion/jobs.js';
+import { drawJobs } from './features/draws/jobs.js';
+import { mailJobs } from './features/mail/jobs.js';
+import { mediaJobs } from './features/media/jobs.js';
+import { orderJobs } from './features/orders/jobs.js';
+import { paymentJobs } from './features/payments/jobs.js';
+import { payoutJobs } from './features/payouts/jobs.js';
+import { watchlistJobs } from './features/watchlist/jobs.js';
 import type { Job } from './jobs/scheduler.js';
-import { SECOND_MS } from './utils/time.js';
 
 export const jobs: Job[] = [
-  { processBatch: runDueDraws, intervalMs: SECOND_MS },
-  { processBatch: createDueTickets, intervalMs: 2 * SECOND_MS },
-  { processBatch: expireListings, intervalMs: 2 * SECOND_MS },
-  { processBatch: reconcileTopups, intervalMs: 5 * SECOND_MS },
+  ...cleanupJobs,
+  ...closingJobs,
+  ...deletionJobs,
+  ...drawJobs,
+  ...mailJobs,
+  ...mediaJobs,
+  ...orderJobs,
+  ...paymentJobs,
+  ...payoutJobs,
+  ...watchlistJobs,
 ];

@@ -75,6 +75,7 @@ export const listings = pgTable(
     check('listings_sold_count_check', sql`${table.soldCount} between 0 and ${table.spotCount}`),
     check('listings_bin_price_check', sql`${table.binPriceCents} >= ${table.totalPriceCents}`),
     index('listings_seller_index').on(table.sellerId, table.sequence),
+    index('listings_seller_state_index').on(table.sellerId, table.state, table.sequence),
     index('listings_review_queue_index')
       .on(table.submittedAt, table.sequence)
       .where(sql`${table.state} = 'pending'`),

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+/** `storedItems` is the phone's storage; pass it to a second render to simulate a restart. */
+export function createFakeDevice({
+  storedItems = new Map(),
+  isConnected = true,
+  ...overrides
+} = {}) {
+  let connectivityListener;
+  return {
+    storedItems,
+    setIsConnected: (value: boolean) => connectivityListener(value),
+    storage: {
+      getItem: async key => storedItems.get(key) ?? null,
+      setItem: async (key, value) => storedItems.set(key, value),
+      removeItem: async key => storedItems.delete(key),
+    },
+    photoPicker: {
+      pickPhotos: jest.fn(async () => ({ status: 'cancelled' })),
+      createFormPart: async photo => new Blob([photo.uri]),
+    },
+    DateTimePicker: props => <View testID="date-time-picker" {...props} />,
+    InAppBrowser: props => <View testID="in-app-browser" {...props} />,
+    getDeviceDetails: () => ({ model: 'Test phone' }),
+    subscribeToConnectivity(listener) {
+      connectivityListener = listener;
+      listener(isConnected);
+      return () => {};
+    },
+    ...overrides,
+  };
+}

@@ -1,0 +1,56 @@
+import type { JSX } from 'react';
+import { radii } from '../../config/theme';
+import { createStylesHook } from '../../hooks/useColors';
+import type { Option } from '../../types/option';
+import { CountBadge } from './CountBadge';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  options: readonly (Option<Value> & { badgeCount?: number })[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export const SegmentedControl = <Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): JSX.Element => {
+  const styles = useStyles();
+  return (
+    <Row role="tablist" gap={0} align="stretch" style={styles.track}>
+      {options.map(({ value: optionValue, label, badgeCount = 0 }) => {
+        const isSelected = optionValue === value;
+        return (
+          <Touchable
+            key={optionValue}
+            role="tab"
+            aria-label={badgeCount > 0 ? `${label}, ${badgeCount} to check` : label}
+            aria-selected={isSelected}
+            drawnSize={36}
+            onPress={() => onChange(optionValue)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
+              {label}
+            </Text>
+            <CountBadge count={badgeCount} />
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  track: { padding: 4, borderRadius: radii.full, backgroundColor: colors.surfaceMuted },
+  segment: { flex: 1, justifyContent: 'center', borderRadius: radii.full },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,9 @@
+import type { JSX } from 'react';
+import { ListSkeleton, Screen } from '../../components/common';
+import { TabHeader } from '../../components/navigation/Header';
+
+export const ProfileScreen = (): JSX.Element => (
+  <Screen header={<TabHeader title="Profile" />}>
+    <ListSkeleton />
+  </Screen>
+);

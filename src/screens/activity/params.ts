@@ -1,0 +1,7 @@
+export type ActivityParamList = {
+  Notifications: undefined;
+};
+
+export interface ActivityTabParams {
+  section?: 'razzes' | 'orders' | 'listings';
+}

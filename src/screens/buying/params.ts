@@ -1,0 +1,7 @@
+export type BuyingParamList = {
+  ListingDetail: { listingId: string };
+  SpotPicker: { listingId: string };
+  Checkout: { listingId: string; spotNumbers: number[] };
+  DrawResult: { listingId: string };
+  Certificate: { listingId: string };
+};

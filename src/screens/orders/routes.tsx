@@ -1,0 +1,3 @@
+export const ordersRoutes = <></>;
+
+export const disputeReviewRoutes = <></>;

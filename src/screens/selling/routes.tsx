@@ -1,0 +1,3 @@
+export const sellingRoutes = <></>;
+
+export const listingReviewRoutes = <></>;

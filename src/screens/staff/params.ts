@@ -1,0 +1,4 @@
+export type StaffParamList = {
+  StaffHome: undefined;
+  MemberDetail: { userId: string };
+};

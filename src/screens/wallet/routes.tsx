@@ -1,0 +1,3 @@
+export const walletRoutes = <></>;
+
+export const payoutReviewRoutes = <></>;

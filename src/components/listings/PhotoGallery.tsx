@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import Images from 'lucide-react-native/icons/images';
+import { useState, type JSX } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GUTTER } from '../../config/theme';
+import { Badge, Photo, Touchable } from '../common';
+
+const DEFAULT_HEIGHT = 280;
+
+interface PhotoGalleryProps {
+  photoUrls: string[];
+  title: string;
+  height?: number;
+  /** The height of the strip at the bottom that other content covers. */
+  bottomInset?: number;
+}
+
+/** Pages through photos at the width of its parent. A tap opens the photo viewer. */
+export const PhotoGallery = ({
+  photoUrls,
+  title,
+  height = DEFAULT_HEIGHT,
+  bottomInset = 0,
+}: PhotoGalleryProps): JSX.Element => {
+  const navigation = useNavigation();
+  const windowWidth = useWindowDimensions().width;
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const [currentIndex, setCurrentIndex] = useState(0);
+  const width = measuredWidth || windowWidth;
+
+  if (photoUrls.length === 0) {
+    return <Photo url={null} label="No photos yet" style={{ height }} />;
+  }
+  return (
+    <View onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
+      <FlatList
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={photoUrls}
+        initialNumToRender={1}
+        windowSize={3}
+        getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
+        onScroll={event => setCurrentIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+        renderItem={({ item: url, index }) => (
+          <Touchable
+            aria-label={`Photo ${index + 1} of ${photoUrls.length}: ${title}`}
+            accessibilityHint="Opens the photo full screen"
+            onPress={() => navigation.navigate('PhotoViewer', { photoUrls, initialIndex: index })}
+          >
+            <Photo url={url} style={{ width, height }} />
+          </Touchable>
+        )}
+      />
+      {photoUrls.length > 1 && (
+        <View aria-hidden style={[styles.counter, { bottom: bottomInset }]}>
+          <Badge
+            icon={Images}
+            tone="surface"
+            label={`${currentIndex + 1} of ${photoUrls.length}`}
+          />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  counter: { position: 'absolute', right: GUTTER, marginBottom: 12, pointerEvents: 'none' },
+});

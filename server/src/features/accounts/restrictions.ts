@@ -15,11 +15,15 @@ export function assertNotSuspended(user: SessionUser): void {
 /** Guards top-ups, holds and purchases. */
 export function assertCanSpend(user: SessionUser, now: Date): void {
   assertNotSuspended(user);
-  if (user.selfExcludedUntil !== null && now < user.selfExcludedUntil) {
+  if (isSelfExcluded(user, now)) {
     throw new ApiError(
       403,
       'self_excluded',
       "You're taking a break, so buying and adding funds are paused.",
     );
   }
+}
+
+export function isSelfExcluded(user: Pick<SessionUser, 'selfExcludedUntil'>, now: Date): boolean {
+  return user.selfExcludedUntil !== null && now < user.selfExcludedUntil;
 }

@@ -1,0 +1,58 @@
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import type { Queryable } from '../../db/database.js';
+import { listings } from '../../db/schema/listings.js';
+import { orders } from '../../db/schema/orders.js';
+import { entries, spots } from '../../db/schema/spots.js';
+import { fetchPage, mapPage, type Page } from '../../http/pagination.js';
+import { listingSummaryColumns, toListingSummary } from '../listings/listing-summary.js';
+import type { EntriesQuery, Entry } from './schemas.js';
+
+export async function listEntries(
+  db: Queryable,
+  userId: string,
+  { status, page }: EntriesQuery,
+): Promise<Page<Entry>> {
+  const query = db
+    .select({ entry: entries, listing: listingSummaryColumns, orderId: orders.id })
+    .from(entries)
+    .innerJoin(listings, eq(listings.id, entries.listingId))
+    .leftJoin(orders, and(eq(orders.listingId, entries.listingId), eq(orders.buyerId, userId)))
+    .where(and(eq(entries.userId, userId), eq(entries.status, status)))
+    .orderBy(desc(entries.updatedAt), desc(entries.listingId));
+  const rows = await fetchPage(query, page);
+  const listingIds = rows.items.map(row => row.listing.id);
+  const spotNumbersByListingId = await findOwnedSpotNumbers(db, userId, listingIds);
+
+  return mapPage(rows, ({ entry, listing, orderId }) => {
+    const spotNumbers = spotNumbersByListingId.get(listing.id) ?? [];
+    const paidCents = spotNumbers.length * listing.spotPriceCents;
+    return {
+      id: listing.id,
+      listing: toListingSummary(listing),
+      status,
+      spotNumbers,
+      paidCents,
+      refundedCents: entry.isRefunded ? paidCents : 0,
+      hasUnseenResult: entry.hasUnseenResult,
+      orderId,
+    };
+  });
+}
+
+async function findOwnedSpotNumbers(
+  db: Queryable,
+  userId: string,
+  listingIds: string[],
+): Promise<Map<string, number[]>> {
+  const rows = await db
+    .select({
+      listingId: spots.listingId,
+      spotNumbers: sql<number[]>`array_agg(${spots.number} order by ${spots.number})`,
+    })
+    .from(spots)
+    .where(
+      and(inArray(spots.listingId, listingIds), eq(spots.userId, userId), eq(spots.state, 'sold')),
+    )
+    .groupBy(spots.listingId);
+  return new Map(rows.map(row => [row.listingId, row.spotNumbers]));
+}

@@ -1,4 +1,7 @@
-module.exports = {
+module.exports = api => ({
   presets: ['module:@react-native/babel-preset'],
-  plugins: [['module:react-native-dotenv', { quiet: true }]],
-};
+  plugins: [
+    // A release bundle fails to build without API_BASE_URL.
+    ['module:react-native-dotenv', { allowUndefined: !api.env('production'), quiet: true }],
+  ],
+});

@@ -5,9 +5,11 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { deviceServices } from './src/native/deviceServices';
 
+const apiBaseUrl = (API_BASE_URL ?? 'http://127.0.0.1:3000').replace(/\/+$/, '');
+
 const PhoneApp = () => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-    <App apiBaseUrl={API_BASE_URL ?? 'http://127.0.0.1:3000'} deviceServices={deviceServices} />
+    <App apiBaseUrl={apiBaseUrl} deviceServices={deviceServices} />
   </SafeAreaProvider>
 );
 

@@ -2,6 +2,7 @@ import { useEffect, useState, type JSX, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider as StoreProvider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { ErrorBoundary } from '../components/navigation/ErrorBoundary';
 import { createStore } from '../store/createStore';
 import { monitorConnection } from '../store/monitorConnection';
 import { CurrentUserProvider } from './CurrentUserContext';
@@ -24,7 +25,9 @@ export const AppProviders = ({ environment, children }: AppProvidersProps): JSX.
         <PersistGate persistor={persistor}>
           <GestureHandlerRootView>
             <CurrentUserProvider>
-              <SnackbarProvider>{children}</SnackbarProvider>
+              <SnackbarProvider>
+                <ErrorBoundary>{children}</ErrorBoundary>
+              </SnackbarProvider>
             </CurrentUserProvider>
           </GestureHandlerRootView>
         </PersistGate>

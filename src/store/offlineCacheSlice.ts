@@ -1,6 +1,6 @@
 import { createSlice, isFulfilled, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { InfiniteData } from '@reduxjs/toolkit/query';
-import { sessionEnded } from './sessionSlice';
+import { api } from '../services/api';
 
 const MAX_ENTRY_COUNT = 30;
 const MAX_CHARACTER_COUNT = 400_000;
@@ -29,7 +29,7 @@ export const offlineCacheSlice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(sessionEnded, () => initialState)
+      .addCase(api.util.resetApiState, () => initialState)
       .addMatcher(isPersistedResponse, (state, { payload, meta }) => {
         const { queryCacheKey: cacheKey, endpointName, originalArgs: arg } = meta.arg;
         const json = JSON.stringify(keepFirstPage(payload));

@@ -1,0 +1,16 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { fonts } from '../../src/config/theme';
+
+const releasePlist = readFileSync('ios/Spotlot/Info.plist', 'utf8');
+const debugPlist = readFileSync('ios/Spotlot/Debug/Info.plist', 'utf8');
+
+it('keeps the release Info.plist equal to the debug one without its cleartext exception', () => {
+  const transportSecurityEntry = /\t<key>NSAppTransportSecurity<\/key>.*?<\/dict>\n/s;
+
+  expect(releasePlist).toBe(debugPlist.replace(transportSecurityEntry, ''));
+});
+
+it.each(Object.values(fonts))('links the font %s into both native projects', fontName => {
+  expect(releasePlist).toContain(`${fontName}.ttf`);
+  expect(readdirSync('android/app/src/main/assets/fonts')).toContain(`${fontName}.ttf`);
+});

@@ -74,6 +74,7 @@ CREATE TABLE "listings" (
 	"cancel_reason" text,
 	"featured" boolean DEFAULT false NOT NULL,
 	"sold_count" integer DEFAULT 0 NOT NULL,
+	"sold_ratio" double precision GENERATED ALWAYS AS (sold_count::double precision / spot_count) STORED NOT NULL,
 	"winner_spot" integer,
 	"winner_user_id" uuid,
 	"ticket_id" text,
@@ -163,6 +164,15 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "search_documents" (
+	"listing_id" uuid PRIMARY KEY NOT NULL,
+	"lexemes" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_words" (
+	"word" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "entries" (
 	"listing_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -230,6 +240,16 @@ CREATE TABLE "wallets" (
 	CONSTRAINT "wallets_pending_earnings_check" CHECK ("wallets"."pending_earnings_cents" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "watches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "watches_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"is_almost_full_alert_pending" boolean NOT NULL,
+	"ending_alert_due_at" timestamp (3) with time zone,
+	CONSTRAINT "watches_listing_user_key" UNIQUE("listing_id","user_id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "draws" ADD CONSTRAINT "draws_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -241,6 +261,7 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topups" ADD CONSTRAINT "topups_id_wallet_txns_id_fk" FOREIGN KEY ("id") REFERENCES "public"."wallet_txns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topup_limits" ADD CONSTRAINT "topup_limits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spots" ADD CONSTRAINT "spots_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -249,6 +270,8 @@ ALTER TABLE "spots" ADD CONSTRAINT "spots_purchase_txn_id_wallet_txns_id_fk" FOR
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_txns" ADD CONSTRAINT "wallet_txns_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watches" ADD CONSTRAINT "watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watches" ADD CONSTRAINT "watches_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_key" ON "users" USING btree (lower("email"));--> statement-breakpoint
@@ -256,6 +279,12 @@ CREATE UNIQUE INDEX "users_handle_key" ON "users" USING btree (lower("handle"));
 CREATE INDEX "listings_seller_index" ON "listings" USING btree ("seller_id","sequence");--> statement-breakpoint
 CREATE INDEX "listings_seller_state_index" ON "listings" USING btree ("seller_id","state","sequence");--> statement-breakpoint
 CREATE INDEX "listings_review_queue_index" ON "listings" USING btree ("submitted_at","sequence") WHERE "listings"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "listings_ending_soon_index" ON "listings" USING btree ("currency","ends_at","sequence","category") WHERE "listings"."state" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_newest_index" ON "listings" USING btree ("currency","live_at","sequence","category") WHERE "listings"."state" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_fullest_index" ON "listings" USING btree ("currency","sold_ratio","sequence","category") WHERE "listings"."state" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_price_index" ON "listings" USING btree ("currency","spot_price_cents","sequence","category") WHERE "listings"."state" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_featured_index" ON "listings" USING btree ("currency","ends_at","sequence") WHERE "listings"."state" = 'live' and "listings"."featured";--> statement-breakpoint
+CREATE INDEX "listings_drawn_index" ON "listings" USING btree ("currency","closed_at","sequence") WHERE "listings"."state" = 'drawn';--> statement-breakpoint
 CREATE INDEX "listings_ticket_due_index" ON "listings" USING btree ("ticket_due_at") WHERE "listings"."ticket_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "listings_expiry_due_index" ON "listings" USING btree ("expiry_due_at") WHERE "listings"."expiry_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "listings_draw_due_index" ON "listings" USING btree ("draw_due_at") WHERE "listings"."draw_due_at" is not null;--> statement-breakpoint
@@ -266,10 +295,15 @@ CREATE INDEX "notifications_email_due_index" ON "notifications" USING btree ("em
 CREATE INDEX "orders_buyer_index" ON "orders" USING btree ("buyer_id","sequence");--> statement-breakpoint
 CREATE INDEX "orders_seller_index" ON "orders" USING btree ("seller_id","sequence");--> statement-breakpoint
 CREATE INDEX "topups_reconcile_due_index" ON "topups" USING btree ("reconcile_due_at") WHERE "topups"."reconcile_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "search_documents_lexemes_index" ON "search_documents" USING gin ("lexemes") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "search_words_trigram_index" ON "search_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "entries_user_index" ON "entries" USING btree ("user_id","status","updated_at","listing_id");--> statement-breakpoint
 CREATE INDEX "entries_unseen_result_index" ON "entries" USING btree ("user_id") WHERE "entries"."has_unseen_result";--> statement-breakpoint
 CREATE INDEX "spots_holder_index" ON "spots" USING btree ("listing_id","user_id") WHERE "spots"."held_until" is not null;--> statement-breakpoint
 CREATE INDEX "staff_actions_sequence_index" ON "staff_actions" USING btree ("sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "wallet_txns_reference_key" ON "wallet_txns" USING btree ("type","ref_id") WHERE "wallet_txns"."type" <> 'spot_purchase';--> statement-breakpoint
 CREATE INDEX "wallet_txns_user_index" ON "wallet_txns" USING btree ("user_id","sequence");--> statement-breakpoint
-CREATE INDEX "wallet_txns_listing_index" ON "wallet_txns" USING btree ("listing_id") WHERE "wallet_txns"."listing_id" is not null;
+CREATE INDEX "wallet_txns_listing_index" ON "wallet_txns" USING btree ("listing_id") WHERE "wallet_txns"."listing_id" is not null;--> statement-breakpoint
+CREATE INDEX "watches_user_index" ON "watches" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "watches_almost_full_alert_index" ON "watches" USING btree ("listing_id") WHERE "watches"."is_almost_full_alert_pending";--> statement-breakpoint
+CREATE INDEX "watches_ending_alert_due_index" ON "watches" USING btree ("ending_alert_due_at") WHERE "watches"."ending_alert_due_at" is not null;

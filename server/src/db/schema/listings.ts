@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from './accounts.js';
 import { cents, currencyEnum, sequence, timestamptz } from './columns.js';
 
@@ -55,6 +65,9 @@ export const listings = pgTable(
     cancelReason: text(),
     featured: boolean().notNull().default(false),
     soldCount: integer().notNull().default(0),
+    soldRatio: doublePrecision()
+      .notNull()
+      .generatedAlwaysAs(sql`sold_count::double precision / spot_count`),
     winnerSpot: integer(),
     winnerUserId: uuid().references(() => users.id),
     ticketId: text(),
@@ -79,6 +92,26 @@ export const listings = pgTable(
     index('listings_review_queue_index')
       .on(table.submittedAt, table.sequence)
       .where(sql`${table.state} = 'pending'`),
+    // Each purchase adds an entry to every index of a live listing, so one index per sort serves
+    // requests with and without a category: the trailing column is filtered inside the index.
+    index('listings_ending_soon_index')
+      .on(table.currency, table.endsAt, table.sequence, table.category)
+      .where(sql`${table.state} = 'live'`),
+    index('listings_newest_index')
+      .on(table.currency, table.liveAt, table.sequence, table.category)
+      .where(sql`${table.state} = 'live'`),
+    index('listings_fullest_index')
+      .on(table.currency, table.soldRatio, table.sequence, table.category)
+      .where(sql`${table.state} = 'live'`),
+    index('listings_price_index')
+      .on(table.currency, table.spotPriceCents, table.sequence, table.category)
+      .where(sql`${table.state} = 'live'`),
+    index('listings_featured_index')
+      .on(table.currency, table.endsAt, table.sequence)
+      .where(sql`${table.state} = 'live' and ${table.featured}`),
+    index('listings_drawn_index')
+      .on(table.currency, table.closedAt, table.sequence)
+      .where(sql`${table.state} = 'drawn'`),
     index('listings_ticket_due_index')
       .on(table.ticketDueAt)
       .where(sql`${table.ticketDueAt} is not null`),

@@ -1,28 +1,49 @@
-import { and, eq } from 'drizzle-orm';
-import { listings } from '../../db/schema/listings.js';
-import { createPageSchema, fetchPage, mapPage, pageQuerySchema } from '../../http/pagination.js';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
-import { listingSummaryColumns, toListingSummary } from '../listings/listing-summary.js';
-import { listingSummarySchema } from '../listings/schemas.js';
+import { browseListings } from './browse-listings.js';
+import { getHomeFeed } from './get-home-feed.js';
+import { listRecentResults } from './list-recent-results.js';
+import {
+  browsePageSchema,
+  browseQuerySchema,
+  homeFeedSchema,
+  recentResultSchema,
+} from './schemas.js';
 
 export const discoveryRoutes = [
   defineRoute(
     {
       method: 'get',
+      path: '/home',
+      operationId: 'getHomeFeed',
+      summary: 'Get the featured, ending soon, just listed and almost full listings',
+      access: 'member',
+      response: homeFeedSchema,
+    },
+    (dependencies, { user }) => getHomeFeed(dependencies, user.currency),
+  ),
+  defineRoute(
+    {
+      method: 'get',
       path: '/listings',
       operationId: 'browseListings',
-      summary: 'List live listings',
+      summary: "Browse or search the live listings in the member's currency",
+      access: 'member',
+      query: browseQuerySchema,
+      response: browsePageSchema,
+    },
+    (dependencies, { user, query }) => browseListings(dependencies, user.currency, query),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/results',
+      operationId: 'listRecentResults',
+      summary: "List the completed draws in the member's currency, newest first",
       access: 'member',
       query: pageQuerySchema,
-      response: createPageSchema(listingSummarySchema),
+      response: createPageSchema(recentResultSchema),
     },
-    async ({ db }, { user, query }) => {
-      const liveListings = db
-        .select(listingSummaryColumns)
-        .from(listings)
-        .where(and(eq(listings.state, 'live'), eq(listings.currency, user.currency)))
-        .orderBy(listings.endsAt);
-      return mapPage(await fetchPage(liveListings, query.page), toListingSummary);
-    },
+    ({ db }, { user, query }) => listRecentResults(db, user.currency, query.page),
   ),
 ];

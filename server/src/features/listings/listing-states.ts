@@ -3,6 +3,7 @@ import type { Transaction } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
 import { listings, type ListingRow, type ListingState } from '../../db/schema/listings.js';
 import { ApiError } from '../../http/errors.js';
+import { addSearchDocument, removeSearchDocument } from '../search/search-documents.js';
 
 const NEXT_STATES: Record<ListingState, ListingState[]> = {
   draft: ['pending'],
@@ -48,7 +49,14 @@ export async function transitionListing(
     .set(changes)
     .where(and(eq(listings.id, listing.id), eq(listings.state, listing.state)))
     .returning();
-  return getSingleRow(changedListings);
+  const changedListing = getSingleRow(changedListings);
+
+  if (changedListing.state === 'live') {
+    await addSearchDocument(tx, changedListing);
+  } else if (listing.state === 'live') {
+    await removeSearchDocument(tx, listing.id);
+  }
+  return changedListing;
 }
 
 /** The columns to set on entering a final state: no job has work left for the listing. */

@@ -1,9 +1,13 @@
 CREATE TYPE "public"."country" AS ENUM('CA', 'US');--> statement-breakpoint
 CREATE TYPE "public"."currency" AS ENUM('CAD', 'USD');--> statement-breakpoint
+CREATE TYPE "public"."dispute_category" AS ENUM('not_received', 'not_as_described', 'damaged', 'other');--> statement-breakpoint
+CREATE TYPE "public"."dispute_outcome" AS ENUM('dismissed', 'refunded', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."category" AS ENUM('sports_cards', 'memorabilia', 'tickets', 'electronics', 'experiences');--> statement-breakpoint
 CREATE TYPE "public"."listing_state" AS ENUM('draft', 'pending', 'rejected', 'live', 'filled', 'drawn', 'ended_unfilled', 'sold_bin', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."shipping_region" AS ENUM('domestic', 'canada_and_us', 'digital');--> statement-breakpoint
+CREATE TYPE "public"."carrier" AS ENUM('usps', 'ups', 'fedex', 'dhl', 'canada_post', 'purolator', 'other', 'digital');--> statement-breakpoint
 CREATE TYPE "public"."earnings_status" AS ENUM('pending', 'released', 'voided');--> statement-breakpoint
+CREATE TYPE "public"."order_cancel_reason" AS ENUM('not_shipped', 'no_address', 'dispute');--> statement-breakpoint
 CREATE TYPE "public"."order_source" AS ENUM('draw', 'bin');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('awaiting_shipment', 'shipped', 'delivered', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."topup_method" AS ENUM('card', 'paypal');--> statement-breakpoint
@@ -36,6 +40,18 @@ CREATE TABLE "users" (
 	"suspension_reason" text,
 	"deleted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "disputes" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "disputes_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"category" "dispute_category" NOT NULL,
+	"description" text,
+	"outcome" "dispute_outcome",
+	"decision_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "disputes_outcome_check" CHECK (("disputes"."outcome" is null) = ("disputes"."resolved_at" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "draws" (
@@ -126,8 +142,18 @@ CREATE TABLE "orders" (
 	"platform_revenue_cents" bigint NOT NULL,
 	"address" jsonb,
 	"delivery_email" text,
+	"carrier" "carrier",
+	"tracking_no" text,
+	"cancel_reason" "order_cancel_reason",
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "orders_listing_key" UNIQUE("listing_id")
+	"address_provided_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone,
+	"shipped_at" timestamp (3) with time zone,
+	"earnings_released_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"deadline_due_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_listing_key" UNIQUE("listing_id"),
+	CONSTRAINT "orders_voided_earnings_check" CHECK (("orders"."status" = 'cancelled') = ("orders"."earnings_status" = 'voided'))
 );
 --> statement-breakpoint
 CREATE TABLE "topups" (
@@ -147,6 +173,17 @@ CREATE TABLE "topup_limits" (
 	"limit_cents" bigint,
 	"pending_limit_cents" bigint,
 	"pending_effective_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ratings_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"seller_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ratings_stars_check" CHECK ("ratings"."stars" between 1 and 5)
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -251,6 +288,7 @@ CREATE TABLE "watches" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "draws" ADD CONSTRAINT "draws_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_winner_user_id_users_id_fk" FOREIGN KEY ("winner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -261,6 +299,9 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topups" ADD CONSTRAINT "topups_id_wallet_txns_id_fk" FOREIGN KEY ("id") REFERENCES "public"."wallet_txns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topup_limits" ADD CONSTRAINT "topup_limits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -276,6 +317,7 @@ CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> sta
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_key" ON "users" USING btree (lower("email"));--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle_key" ON "users" USING btree (lower("handle"));--> statement-breakpoint
+CREATE INDEX "disputes_open_index" ON "disputes" USING btree ("sequence") WHERE "disputes"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "listings_seller_index" ON "listings" USING btree ("seller_id","sequence");--> statement-breakpoint
 CREATE INDEX "listings_seller_state_index" ON "listings" USING btree ("seller_id","state","sequence");--> statement-breakpoint
 CREATE INDEX "listings_review_queue_index" ON "listings" USING btree ("submitted_at","sequence") WHERE "listings"."state" = 'pending';--> statement-breakpoint
@@ -292,9 +334,14 @@ CREATE INDEX "photos_user_index" ON "photos" USING btree ("user_id");--> stateme
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_email_due_index" ON "notifications" USING btree ("email_due_at") WHERE "notifications"."email_due_at" is not null;--> statement-breakpoint
-CREATE INDEX "orders_buyer_index" ON "orders" USING btree ("buyer_id","sequence");--> statement-breakpoint
-CREATE INDEX "orders_seller_index" ON "orders" USING btree ("seller_id","sequence");--> statement-breakpoint
+CREATE INDEX "orders_buyer_index" ON "orders" USING btree ("buyer_id","closed_at","sequence");--> statement-breakpoint
+CREATE INDEX "orders_seller_index" ON "orders" USING btree ("seller_id","closed_at","sequence");--> statement-breakpoint
+CREATE INDEX "orders_seller_history_index" ON "orders" USING btree ("seller_id","status","cancel_reason");--> statement-breakpoint
+CREATE INDEX "orders_deadline_due_index" ON "orders" USING btree ("deadline_due_at") WHERE "orders"."deadline_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "topups_reconcile_due_index" ON "topups" USING btree ("reconcile_due_at") WHERE "topups"."reconcile_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "ratings_seller_index" ON "ratings" USING btree ("seller_id","sequence");--> statement-breakpoint
+CREATE INDEX "ratings_seller_stars_index" ON "ratings" USING btree ("seller_id","stars");--> statement-breakpoint
+CREATE INDEX "ratings_buyer_index" ON "ratings" USING btree ("buyer_id");--> statement-breakpoint
 CREATE INDEX "search_documents_lexemes_index" ON "search_documents" USING gin ("lexemes") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "search_words_trigram_index" ON "search_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "entries_user_index" ON "entries" USING btree ("user_id","status","updated_at","listing_id");--> statement-breakpoint

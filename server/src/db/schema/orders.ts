@@ -1,4 +1,5 @@
-import { index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { check, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users, type Address } from './accounts.js';
 import { cents, sequence, timestamptz } from './columns.js';
 import { listings } from './listings.js';
@@ -11,6 +12,21 @@ export const orderStatusEnum = pgEnum('order_status', [
   'cancelled',
 ]);
 export const earningsStatusEnum = pgEnum('earnings_status', ['pending', 'released', 'voided']);
+export const carrierEnum = pgEnum('carrier', [
+  'usps',
+  'ups',
+  'fedex',
+  'dhl',
+  'canada_post',
+  'purolator',
+  'other',
+  'digital',
+]);
+export const orderCancelReasonEnum = pgEnum('order_cancel_reason', [
+  'not_shipped',
+  'no_address',
+  'dispute',
+]);
 
 export const orders = pgTable(
   'orders',
@@ -37,12 +53,36 @@ export const orders = pgTable(
     platformRevenueCents: cents().notNull(),
     address: jsonb().$type<Address>(),
     deliveryEmail: text(),
+    carrier: carrierEnum(),
+    /** The transfer reference when `carrier` is `digital`. */
+    trackingNo: text(),
+    cancelReason: orderCancelReasonEnum(),
     createdAt: timestamptz().notNull(),
+    /** When the first address or delivery email was given. Later edits do not move it. */
+    addressProvidedAt: timestamptz(),
+    remindedAt: timestamptz(),
+    shippedAt: timestamptz(),
+    earningsReleasedAt: timestamptz(),
+    /** Time of delivery or cancellation. */
+    closedAt: timestamptz(),
+    /** The order's earliest deadline or reminder. Null while a dispute is open. */
+    deadlineDueAt: timestamptz(),
   },
   table => [
-    index('orders_buyer_index').on(table.buyerId, table.sequence),
-    index('orders_seller_index').on(table.sellerId, table.sequence),
+    check(
+      'orders_voided_earnings_check',
+      sql`(${table.status} = 'cancelled') = (${table.earningsStatus} = 'voided')`,
+    ),
+    index('orders_buyer_index').on(table.buyerId, table.closedAt, table.sequence),
+    index('orders_seller_index').on(table.sellerId, table.closedAt, table.sequence),
+    index('orders_seller_history_index').on(table.sellerId, table.status, table.cancelReason),
+    index('orders_deadline_due_index')
+      .on(table.deadlineDueAt)
+      .where(sql`${table.deadlineDueAt} is not null`),
   ],
 );
 
 export type OrderRow = typeof orders.$inferSelect;
+export type OrderStatus = OrderRow['status'];
+export type Carrier = (typeof carrierEnum.enumValues)[number];
+export type OrderCancelReason = (typeof orderCancelReasonEnum.enumValues)[number];

@@ -1,13 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
-import { users } from '../../db/schema/accounts.js';
+import { users, type Address } from '../../db/schema/accounts.js';
 import type { ListingRow } from '../../db/schema/listings.js';
 import { orders, type OrderRow } from '../../db/schema/orders.js';
 import { formatCents } from '../../utils/format.js';
 import { computeFeeBreakdown } from '../listings/pricing.js';
 import { createNotifications } from '../notifications/create-notifications.js';
 import { changePendingEarnings } from '../wallet/ledger.js';
+import { scheduleNextDeadline } from './deadlines.js';
+import { getShippingCountries } from './shipping-region.js';
 
 interface OrderInput {
   listing: ListingRow;
@@ -27,9 +29,7 @@ export async function createOrder(
   const { earningsCents } = computeFeeBreakdown(priceCents);
   await changePendingEarnings(tx, sellerId, earningsCents);
 
-  const { address } = getSingleRow(
-    await tx.select({ address: users.address }).from(users).where(eq(users.id, buyerId)),
-  );
+  const address = await findUsableAddress(tx, buyerId, listing);
   const order = getSingleRow(
     await tx
       .insert(orders)
@@ -42,10 +42,12 @@ export async function createOrder(
         earningsCents,
         platformRevenueCents: collectedCents - earningsCents,
         address,
+        addressProvidedAt: address ? now : null,
         createdAt: now,
       })
       .returning(),
   );
+  await scheduleNextDeadline(tx, { order, listing, dispute: null });
 
   const body = `"${listing.title}" sold. Ship it to receive ${formatCents(earningsCents)}.`;
   await createNotifications(
@@ -54,4 +56,16 @@ export async function createOrder(
     now,
   );
   return order;
+}
+
+/** Returns the buyer's saved address if the listing ships there. */
+async function findUsableAddress(
+  tx: Transaction,
+  buyerId: string,
+  listing: ListingRow,
+): Promise<Address | null> {
+  const { address } = getSingleRow(
+    await tx.select({ address: users.address }).from(users).where(eq(users.id, buyerId)),
+  );
+  return address && getShippingCountries(listing).includes(address.country) ? address : null;
 }

@@ -112,7 +112,8 @@ CREATE TABLE "listings" (
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deletion_due_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -331,6 +332,7 @@ CREATE INDEX "listings_ticket_due_index" ON "listings" USING btree ("ticket_due_
 CREATE INDEX "listings_expiry_due_index" ON "listings" USING btree ("expiry_due_at") WHERE "listings"."expiry_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "listings_draw_due_index" ON "listings" USING btree ("draw_due_at") WHERE "listings"."draw_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "photos_user_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photos_deletion_due_index" ON "photos" USING btree ("deletion_due_at") WHERE "photos"."deletion_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_email_due_index" ON "notifications" USING btree ("email_due_at") WHERE "notifications"."email_due_at" is not null;--> statement-breakpoint

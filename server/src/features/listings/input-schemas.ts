@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
 import {
   createCentsSchema,
   createRequiredTextSchema,
   createTextSchema,
 } from '../../http/validation.js';
-import { categorySchema, shippingRegionSchema } from './schemas.js';
+import { MAX_PHOTO_COUNT } from '../media/photo-urls.js';
+import { categorySchema, listingStateSchema, shippingRegionSchema } from './schemas.js';
 
 export const MAX_SPOT_COUNT = 1_000;
 const MAX_PRICE_CENTS = 10_000_000;
@@ -26,7 +28,9 @@ export const listingInputSchema = z
     category: categorySchema,
     condition: createRequiredTextSchema(60, 'Enter the condition.'),
     description: createTextSchema(2_000, 'Enter a description.'),
-    photoUrls: z.array(createTextSchema(200), 'Add your photos.').max(8, 'Use at most 8 photos.'),
+    photoUrls: z
+      .array(createTextSchema(200), 'Add your photos.')
+      .max(MAX_PHOTO_COUNT, `Use at most ${MAX_PHOTO_COUNT} photos.`),
     totalPriceCents: priceSchema,
     spotCount: spotCountSchema,
     binPriceCents: priceSchema,
@@ -48,5 +52,10 @@ export const pricingQuerySchema = z.object({
   binPriceCents: z.preprocess(Number, priceSchema).optional(),
 });
 
+export const ownListingsQuerySchema = pageQuerySchema.extend({
+  state: listingStateSchema.optional(),
+});
+
+export type OwnListingsQuery = z.infer<typeof ownListingsQuerySchema>;
 export type ListingInput = z.infer<typeof listingInputSchema>;
 export type PricingInput = z.infer<typeof pricingQuerySchema>;

@@ -1,10 +1,17 @@
+import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { estimateEarnings } from './estimate-earnings.js';
 import { getVisibleListing } from './get-listing.js';
-import { listingChangesSchema, listingInputSchema, pricingQuerySchema } from './input-schemas.js';
-import { createDraft, updateDraft } from './save-draft.js';
-import { estimateSchema, listingSchema } from './schemas.js';
+import {
+  listingChangesSchema,
+  listingInputSchema,
+  ownListingsQuerySchema,
+  pricingQuerySchema,
+} from './input-schemas.js';
+import { countOwnListings, listOwnListings } from './list-own-listings.js';
+import { createDraft, deleteDraft, updateDraft } from './save-draft.js';
+import { estimateSchema, listingSchema, listingTotalsSchema, ownListingSchema } from './schemas.js';
 import { submitListing, withdrawListing } from './submit-listing.js';
 
 export const listingRoutes = [
@@ -29,9 +36,11 @@ export const listingRoutes = [
       access: 'member',
       body: listingInputSchema,
       response: listingSchema,
-      errorStatuses: [403],
+      isIdempotent: true,
+      errorStatuses: [403, 404, 409],
     },
-    (dependencies, { user, body }) => createDraft(dependencies, user, body),
+    (dependencies, { user, body, idempotencyKey }) =>
+      createDraft(dependencies, user, body, idempotencyKey),
   ),
   defineRoute(
     {
@@ -85,5 +94,40 @@ export const listingRoutes = [
       errorStatuses: [403, 409],
     },
     (dependencies, { user, params }) => withdrawListing(dependencies, user, params.id),
+  ),
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/listings/:id',
+      operationId: 'deleteDraft',
+      summary: 'Delete a draft or rejected listing',
+      access: 'member',
+      params: idParamsSchema,
+      errorStatuses: [403, 409],
+    },
+    (dependencies, { user, params }) => deleteDraft(dependencies, user, params.id),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/me/listings',
+      operationId: 'listOwnListings',
+      summary: "List the member's own listings, newest first",
+      access: 'member',
+      query: ownListingsQuerySchema,
+      response: createPageSchema(ownListingSchema),
+    },
+    ({ db }, { user, query }) => listOwnListings(db, user.id, query),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/me/listings/totals',
+      operationId: 'countOwnListings',
+      summary: "Count the member's own listings by state",
+      access: 'member',
+      response: listingTotalsSchema,
+    },
+    ({ db }, { user }) => countOwnListings(db, user.id),
   ),
 ];

@@ -1,12 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../db/database.js';
+import { runIdempotentTransaction, type IdempotencyKey } from '../../db/idempotency.js';
 import { getSingleRow } from '../../db/rows.js';
-import { listings } from '../../db/schema/listings.js';
+import { listings, type ListingRow } from '../../db/schema/listings.js';
+import { notifications } from '../../db/schema/notifications.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { SessionUser } from '../../http/authentication.js';
 import { UnauthenticatedError } from '../../http/errors.js';
 import { assertNotSuspended } from '../accounts/restrictions.js';
 import { assertOwnPhotos } from '../media/assert-own-photos.js';
+import { releasePhotos } from '../media/delete-photos.js';
 import { lockWallet } from '../wallet/lock-wallets.js';
 import { assertValidPricing } from './estimate-earnings.js';
 import { assertEventCategory } from './event-rules.js';
@@ -28,8 +31,9 @@ export async function createDraft(
   dependencies: Dependencies,
   seller: SessionUser,
   input: ListingInput,
+  idempotencyKey?: IdempotencyKey,
 ): Promise<Listing> {
-  const { id } = await runTransaction(dependencies.db, async tx => {
+  const { id } = await runIdempotentTransaction(dependencies.db, idempotencyKey, async tx => {
     // Account deletion holds this lock, so no draft is added to an account that is being deleted.
     if ((await lockWallet(tx, seller.id)).closedAt !== null) {
       throw new UnauthenticatedError();
@@ -52,11 +56,7 @@ export async function updateDraft(
   { seller, listingId, changes }: DraftUpdate,
 ): Promise<Listing> {
   await runTransaction(dependencies.db, async tx => {
-    const listing = await lockListing(tx, listingId, 'exclusive');
-    assertSeller(listing, seller);
-    if (!getSellerActions(listing, seller.id).canEdit) {
-      throw new ListingStateError(listing.state);
-    }
+    const listing = await lockEditableListing(tx, seller, listingId);
     const draft = { ...listing, ...changes };
     await assertValidDraft(tx, seller, draft);
     await tx
@@ -67,8 +67,41 @@ export async function updateDraft(
         revision: listing.revision + 1,
       })
       .where(eq(listings.id, listingId));
+
+    const removedPhotoUrls = listing.photoUrls.filter(url => !draft.photoUrls.includes(url));
+    await releasePhotos(tx, removedPhotoUrls, dependencies.clock.getCurrentTime());
   });
   return getListing(dependencies, seller, listingId);
+}
+
+export function deleteDraft(
+  { db, clock }: Dependencies,
+  seller: SessionUser,
+  listingId: string,
+): Promise<void> {
+  return runTransaction(db, async tx => {
+    const listing = await lockEditableListing(tx, seller, listingId);
+    await tx.delete(listings).where(eq(listings.id, listingId));
+    // A rejection notification must not link to a listing that no longer exists.
+    await tx
+      .update(notifications)
+      .set({ listingId: null })
+      .where(and(eq(notifications.userId, seller.id), eq(notifications.listingId, listingId)));
+    await releasePhotos(tx, listing.photoUrls, clock.getCurrentTime());
+  });
+}
+
+async function lockEditableListing(
+  tx: Transaction,
+  seller: SessionUser,
+  listingId: string,
+): Promise<ListingRow> {
+  const listing = await lockListing(tx, listingId, 'exclusive');
+  assertSeller(listing, seller);
+  if (!getSellerActions(listing, seller.id).canEdit) {
+    throw new ListingStateError(listing.state);
+  }
+  return listing;
 }
 
 async function assertValidDraft(

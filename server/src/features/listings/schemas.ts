@@ -88,6 +88,30 @@ export const listingSchema = z
   })
   .meta({ id: 'Listing' });
 
+export const ownListingSchema = z
+  .object({
+    ...listingSummarySchema.shape,
+    ...sellerActionsSchema.shape,
+    ...listingSchema.pick({
+      rejectReason: true,
+      cancelReason: true,
+      createdAt: true,
+      submittedAt: true,
+      orderId: true,
+    }).shape,
+  })
+  .meta({ id: 'OwnListing' });
+
+export const listingTotalsSchema = z
+  .object({
+    totals: z
+      .array(z.object({ state: listingStateSchema, listingCount: z.int() }))
+      .meta({ description: 'One item for each state in which the member has a listing' }),
+  })
+  .meta({ id: 'ListingTotals' });
+
+export type OwnListing = z.infer<typeof ownListingSchema>;
+export type ListingTotals = z.infer<typeof listingTotalsSchema>;
 export type Estimate = z.infer<typeof estimateSchema>;
 export type ListingSummary = z.infer<typeof listingSummarySchema>;
 export type SellerActions = z.infer<typeof sellerActionsSchema>;

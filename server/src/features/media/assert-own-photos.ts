@@ -2,7 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.js';
 import { photos } from '../../db/schema/media.js';
 import { InvalidInputError } from '../../http/errors.js';
-import { parsePhotoId } from './photo-urls.js';
+import { parsePhotoIds } from './photo-urls.js';
 
 /** Also locks the photo rows, so that none is deleted before the listing commits. */
 export async function assertOwnPhotos(
@@ -10,11 +10,10 @@ export async function assertOwnPhotos(
   userId: string,
   photoUrls: string[],
 ): Promise<void> {
-  const photoIds = photoUrls.flatMap(photoUrl => parsePhotoId(photoUrl) ?? []);
   const ownPhotos = await tx
     .select({ id: photos.id })
     .from(photos)
-    .where(and(eq(photos.userId, userId), inArray(photos.id, photoIds)))
+    .where(and(eq(photos.userId, userId), inArray(photos.id, parsePhotoIds(photoUrls))))
     .for('key share');
   if (ownPhotos.length !== new Set(photoUrls).size) {
     throw new InvalidInputError({

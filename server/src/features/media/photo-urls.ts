@@ -1,14 +1,15 @@
+import path from 'node:path';
+
 export const MEDIA_URL_PATH = '/media';
+export const MAX_PHOTO_COUNT = 8;
+export const PHOTO_SIZES = ['detail', 'list'] as const;
 
-/** The longest side of each stored size, in pixels. */
-export const PHOTO_SIZES = { detail: 2048, list: 560 } as const;
-
-export type PhotoSize = keyof typeof PHOTO_SIZES;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 const PHOTO_URL_PATTERN = /^\/media\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})-detail\.jpg$/;
 
-export function getPhotoFileName(photoId: string, size: PhotoSize): string {
-  return `${photoId}-${size}.jpg`;
+export function getPhotoPath(mediaDirectory: string, photoId: string, size: PhotoSize): string {
+  return path.join(mediaDirectory, getPhotoFileName(photoId, size));
 }
 
 /** Returns the URL that `photoUrls` stores. */
@@ -16,11 +17,16 @@ export function getPhotoUrl(photoId: string): string {
   return `${MEDIA_URL_PATH}/${getPhotoFileName(photoId, 'detail')}`;
 }
 
-export function parsePhotoId(photoUrl: string): string | undefined {
-  return PHOTO_URL_PATTERN.exec(photoUrl)?.[1];
+/** Skips every URL that `getPhotoUrl` cannot have returned. */
+export function parsePhotoIds(photoUrls: string[]): string[] {
+  return photoUrls.flatMap(photoUrl => PHOTO_URL_PATTERN.exec(photoUrl)?.[1] ?? []);
 }
 
 /** Returns the list-size URL of the first photo. */
 export function getThumbnailUrl(photoUrls: string[]): string | null {
   return photoUrls[0]?.replace('-detail.', '-list.') ?? null;
+}
+
+function getPhotoFileName(photoId: string, size: PhotoSize): string {
+  return `${photoId}-${size}.jpg`;
 }

@@ -1,10 +1,6 @@
-import { promisify } from 'node:util';
-import multer from 'multer';
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
-import { storePhoto } from './store-photo.js';
-
-const parsePhotos = promisify(multer({ limits: { fileSize: 20_000_000 } }).array('photos', 8));
+import { uploadPhotos } from './upload-photos.js';
 
 export const mediaRoutes = [
   defineRoute(
@@ -12,21 +8,17 @@ export const mediaRoutes = [
       method: 'post',
       path: '/media',
       operationId: 'uploadPhotos',
-      summary: 'Upload up to 8 photos',
+      summary: 'Upload up to 8 JPEG, PNG, WebP or HEIC photos of at most 20 MB and 60 megapixels',
       access: 'member',
       unparsedBody: {
         contentType: 'multipart/form-data',
         schema: z.object({ photos: z.array(z.string().meta({ format: 'binary' })) }),
       },
       response: z.object({ urls: z.array(z.string()) }).meta({ id: 'UploadedPhotos' }),
-      errorStatuses: [400, 413, 415, 429],
+      errorStatuses: [400, 403, 413, 415, 429],
     },
-    async (dependencies, { user, request, response }) => {
-      await parsePhotos(request, response);
-      const files = Array.isArray(request.files) ? request.files : [];
-      return {
-        urls: await Promise.all(files.map(file => storePhoto(dependencies, user.id, file.buffer))),
-      };
-    },
+    async (dependencies, { user, request, response }) => ({
+      urls: await uploadPhotos(dependencies, { user, request, response }),
+    }),
   ),
 ];

@@ -344,6 +344,8 @@ CREATE INDEX "topups_reconcile_due_index" ON "topups" USING btree ("reconcile_du
 CREATE INDEX "ratings_seller_index" ON "ratings" USING btree ("seller_id","sequence");--> statement-breakpoint
 CREATE INDEX "ratings_seller_stars_index" ON "ratings" USING btree ("seller_id","stars");--> statement-breakpoint
 CREATE INDEX "ratings_buyer_index" ON "ratings" USING btree ("buyer_id");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "rate_limits_expiry_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "search_documents_lexemes_index" ON "search_documents" USING gin ("lexemes") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "search_words_trigram_index" ON "search_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "entries_user_index" ON "entries" USING btree ("user_id","status","updated_at","listing_id");--> statement-breakpoint

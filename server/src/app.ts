@@ -1,10 +1,10 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { pinoHttp } from 'pino-http';
 import type { Dependencies } from './dependencies.js';
 import { MEDIA_URL_PATH } from './features/media/photo-urls.js';
 import { handleError, JSON_BODY_LIMIT_KILOBYTES } from './http/error-handler.js';
 import { NotFoundError } from './http/errors.js';
+import { createRequestLogger } from './http/request-logger.js';
 import { routes } from './routes.js';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -13,7 +13,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
 
-  app.use(pinoHttp({ logger }));
+  app.use(createRequestLogger(logger));
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(
     MEDIA_URL_PATH,

@@ -22,12 +22,16 @@ export const appSettingsSchema = z.object({
 
 export type Config = z.output<typeof appSettingsSchema>;
 
-/** Throws one error that names every missing or invalid setting, without their values. */
+/**
+ * Throws one error that names every missing or invalid setting, without their values. An empty
+ * value counts as missing.
+ */
 export function parseSettings<Schema extends z.ZodObject>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): z.output<Schema> {
-  const result = schema.safeParse(environment, {
+  const entries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(entries), {
     error: issue => (issue.input === undefined ? 'missing' : undefined),
   });
   if (!result.success) {

@@ -11,7 +11,7 @@ export interface Job {
 }
 
 export interface Scheduler {
-  /** Runs each job on its own timer, so a slow job delays no other. */
+  /** Runs each job now and then on its own timer, so a slow job delays no other. */
   start(): void;
   /** Resolves once no job has due work, including work that other jobs made due. */
   runDueJobs(): Promise<void>;
@@ -42,13 +42,15 @@ export function createScheduler(dependencies: Dependencies, jobs: Job[]): Schedu
 
   return {
     start() {
-      timers = queuedJobs.map(({ job, queue }) =>
-        setInterval(() => {
+      timers = queuedJobs.map(({ job, queue }) => {
+        const runJobIfIdle = (): void => {
           if (queue.activeCount === 0) {
             void queue(runJob, job);
           }
-        }, job.intervalMs),
-      );
+        };
+        runJobIfIdle();
+        return setInterval(runJobIfIdle, job.intervalMs);
+      });
     },
 
     async runDueJobs() {

@@ -4,7 +4,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import type { Server } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { pino } from 'pino';
 import supertest from 'supertest';
 import { afterAll, afterEach, beforeEach, inject } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/postgres.js';
@@ -15,6 +14,7 @@ import { generateSigningKey } from '../../dev/stand-ins/signing-key.js';
 import { createApp } from '../../src/app.js';
 import { createDatabase } from '../../src/db/database.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { createLogger } from '../../src/logger.js';
 import { FakeClock } from './fake-clock.js';
 import { FakeRandomSource } from './fake-random-source.js';
 
@@ -24,7 +24,7 @@ import { FakeRandomSource } from './fake-random-source.js';
 const PUBLIC_URL = 'http://api.spotlot.test';
 
 const databaseName = `spotlot_test_${randomBytes(6).toString('hex')}`;
-const logger = pino({ level: process.env.LOG_LEVEL ?? 'silent' });
+const logger = createLogger(process.env.LOG_LEVEL ?? 'silent');
 const signingKey = generateSigningKey();
 
 await createDatabaseIfMissing(databaseName, inject('templateName'));

@@ -1,5 +1,6 @@
 import {
   bigint,
+  index,
   integer,
   jsonb,
   pgTable,
@@ -19,12 +20,19 @@ export const idempotencyKeys = pgTable(
     response: jsonb(),
     createdAt: timestamptz().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.key] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.key] }),
+    index('idempotency_keys_created_index').on(table.createdAt),
+  ],
 );
 
 /** rate-limiter-flexible defines these columns and their order. */
-export const rateLimits = pgTable('rate_limits', {
-  key: varchar({ length: 255 }).primaryKey(),
-  points: integer().notNull().default(0),
-  expire: bigint({ mode: 'number' }),
-});
+export const rateLimits = pgTable(
+  'rate_limits',
+  {
+    key: varchar({ length: 255 }).primaryKey(),
+    points: integer().notNull().default(0),
+    expire: bigint({ mode: 'number' }),
+  },
+  table => [index('rate_limits_expiry_index').on(table.expire)],
+);

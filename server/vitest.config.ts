@@ -7,6 +7,7 @@ export default defineConfig({
     globalSetup: 'test/support/global-setup.ts',
     // A zone with daylight saving, so that any use of local time fails a test.
     env: { TZ: 'America/Toronto' },
+    expect: { poll: { timeout: 30_000 } },
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

@@ -35,7 +35,7 @@ export async function expectBalancedLedger() {
   expect(await auditLedger(db)).toEqual([]);
 }
 
-async function countBlockedSessions() {
+export async function countBlockedSessions() {
   const { rowCount } = await db.$client.query(
     "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
   );

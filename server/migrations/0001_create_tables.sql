@@ -11,6 +11,9 @@ CREATE TYPE "public"."order_cancel_reason" AS ENUM('not_shipped', 'no_address', 
 CREATE TYPE "public"."order_source" AS ENUM('draw', 'bin');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('awaiting_shipment', 'shipped', 'delivered', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."topup_method" AS ENUM('card', 'paypal');--> statement-breakpoint
+CREATE TYPE "public"."topup_stage" AS ENUM('awaiting_approval', 'capturing', 'credited', 'declined', 'cancelled', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."payout_kind" AS ENUM('withdrawal', 'closing');--> statement-breakpoint
+CREATE TYPE "public"."payout_stage" AS ENUM('awaiting_review', 'sending', 'unclaimed', 'paid', 'failed', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."entry_status" AS ENUM('active', 'won', 'ended');--> statement-breakpoint
 CREATE TYPE "public"."spot_state" AS ENUM('free', 'held', 'sold');--> statement-breakpoint
 CREATE TYPE "public"."wallet_txn_status" AS ENUM('pending', 'done', 'failed');--> statement-breakpoint
@@ -160,13 +163,28 @@ CREATE TABLE "orders" (
 CREATE TABLE "topups" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"method" "topup_method" NOT NULL,
+	"stage" "topup_stage" DEFAULT 'awaiting_approval' NOT NULL,
 	"provider_order_id" text,
 	"approval_url" text,
-	"capture_requested_at" timestamp (3) with time zone,
 	"capture_id" text,
+	"reversed_cents" bigint DEFAULT 0 NOT NULL,
 	"reconcile_due_at" timestamp (3) with time zone,
 	CONSTRAINT "topups_provider_order_key" UNIQUE("provider_order_id"),
 	CONSTRAINT "topups_capture_key" UNIQUE("capture_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payouts_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" "payout_kind" NOT NULL,
+	"stage" "payout_stage" NOT NULL,
+	"email" text,
+	"released_at" timestamp (3) with time zone,
+	"first_sent_at" timestamp (3) with time zone,
+	"provider_payout_id" text,
+	"reconcile_due_at" timestamp (3) with time zone,
+	CONSTRAINT "payouts_provider_payout_key" UNIQUE("provider_payout_id")
 );
 --> statement-breakpoint
 CREATE TABLE "topup_limits" (
@@ -275,6 +293,7 @@ CREATE TABLE "wallets" (
 	"unwithdrawn_earnings_cents" bigint DEFAULT 0 NOT NULL,
 	"payout_email" text,
 	"closed_at" timestamp (3) with time zone,
+	"closing_due_at" timestamp (3) with time zone,
 	CONSTRAINT "wallets_pending_earnings_check" CHECK ("wallets"."pending_earnings_cents" >= 0)
 );
 --> statement-breakpoint
@@ -299,6 +318,8 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN K
 ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topups" ADD CONSTRAINT "topups_id_wallet_txns_id_fk" FOREIGN KEY ("id") REFERENCES "public"."wallet_txns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_id_wallet_txns_id_fk" FOREIGN KEY ("id") REFERENCES "public"."wallet_txns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topup_limits" ADD CONSTRAINT "topup_limits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -341,6 +362,9 @@ CREATE INDEX "orders_seller_index" ON "orders" USING btree ("seller_id","closed_
 CREATE INDEX "orders_seller_history_index" ON "orders" USING btree ("seller_id","status","cancel_reason");--> statement-breakpoint
 CREATE INDEX "orders_deadline_due_index" ON "orders" USING btree ("deadline_due_at") WHERE "orders"."deadline_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "topups_reconcile_due_index" ON "topups" USING btree ("reconcile_due_at") WHERE "topups"."reconcile_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "payouts_destination_index" ON "payouts" USING btree ("user_id","email");--> statement-breakpoint
+CREATE INDEX "payouts_review_queue_index" ON "payouts" USING btree ("sequence") WHERE "payouts"."stage" = 'awaiting_review';--> statement-breakpoint
+CREATE INDEX "payouts_reconcile_due_index" ON "payouts" USING btree ("reconcile_due_at") WHERE "payouts"."reconcile_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "ratings_seller_index" ON "ratings" USING btree ("seller_id","sequence");--> statement-breakpoint
 CREATE INDEX "ratings_seller_stars_index" ON "ratings" USING btree ("seller_id","stars");--> statement-breakpoint
 CREATE INDEX "ratings_buyer_index" ON "ratings" USING btree ("buyer_id");--> statement-breakpoint
@@ -354,7 +378,10 @@ CREATE INDEX "spots_holder_index" ON "spots" USING btree ("listing_id","user_id"
 CREATE INDEX "staff_actions_sequence_index" ON "staff_actions" USING btree ("sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "wallet_txns_reference_key" ON "wallet_txns" USING btree ("type","ref_id") WHERE "wallet_txns"."type" <> 'spot_purchase';--> statement-breakpoint
 CREATE INDEX "wallet_txns_user_index" ON "wallet_txns" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "wallet_txns_user_time_index" ON "wallet_txns" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "wallet_txns_pending_index" ON "wallet_txns" USING btree ("user_id") WHERE "wallet_txns"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "wallet_txns_listing_index" ON "wallet_txns" USING btree ("listing_id") WHERE "wallet_txns"."listing_id" is not null;--> statement-breakpoint
+CREATE INDEX "wallets_closing_due_index" ON "wallets" USING btree ("closing_due_at") WHERE "wallets"."closing_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "watches_user_index" ON "watches" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "watches_almost_full_alert_index" ON "watches" USING btree ("listing_id") WHERE "watches"."is_almost_full_alert_pending";--> statement-breakpoint
 CREATE INDEX "watches_ending_alert_due_index" ON "watches" USING btree ("ending_alert_due_at") WHERE "watches"."ending_alert_due_at" is not null;

@@ -27,8 +27,15 @@ export const wallets = pgTable(
     unwithdrawnEarningsCents: cents().notNull().default(0),
     payoutEmail: text(),
     closedAt: timestamptz(),
+    /** When a closed wallet is next checked for money to pay out or destinations to erase. */
+    closingDueAt: timestamptz(),
   },
-  table => [check('wallets_pending_earnings_check', sql`${table.pendingEarningsCents} >= 0`)],
+  table => [
+    check('wallets_pending_earnings_check', sql`${table.pendingEarningsCents} >= 0`),
+    index('wallets_closing_due_index')
+      .on(table.closingDueAt)
+      .where(sql`${table.closingDueAt} is not null`),
+  ],
 );
 
 export const walletTxns = pgTable(
@@ -42,7 +49,10 @@ export const walletTxns = pgTable(
     type: walletTxnTypeEnum().notNull(),
     status: walletTxnStatusEnum().notNull(),
     amountCents: cents().notNull(),
-    /** Null for a top-up that has not been credited. */
+    /**
+     * The balance after this row last changed it, and null for a top-up that has not been credited.
+     * A row that settles later keeps its `sequence`, so consecutive values need not add up.
+     */
     balanceAfterCents: cents(),
     /**
      * The listing of a purchase, the payment of a refund, the order of an earning, and the
@@ -63,6 +73,10 @@ export const walletTxns = pgTable(
       .on(table.type, table.refId)
       .where(sql`${table.type} <> 'spot_purchase'`),
     index('wallet_txns_user_index').on(table.userId, table.sequence),
+    index('wallet_txns_user_time_index').on(table.userId, table.createdAt),
+    index('wallet_txns_pending_index')
+      .on(table.userId)
+      .where(sql`${table.status} = 'pending'`),
     index('wallet_txns_listing_index')
       .on(table.listingId)
       .where(sql`${table.listingId} is not null`),

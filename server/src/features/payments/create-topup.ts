@@ -6,10 +6,11 @@ import { walletTxns } from '../../db/schema/wallet.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { SessionUser } from '../../http/authentication.js';
 import { ApiError } from '../../http/errors.js';
-import { addMilliseconds, MINUTE_MS } from '../../utils/time.js';
 import { assertCanSpend } from '../accounts/restrictions.js';
-import { lockWallet } from '../wallet/lock-wallets.js';
+import { assertWithinTopupLimit } from '../protection/topup-limit.js';
+import { lockOpenWallet } from '../wallet/lock-wallets.js';
 import { findTopup, type TopupRecord } from './find-topup.js';
+import { computeReconcileDueAt } from './reconcile-delay.js';
 import type { Topup, TopupInput } from './schemas.js';
 
 interface TopupRequest extends TopupInput {
@@ -23,9 +24,10 @@ export async function createTopup(
 ): Promise<Topup> {
   const { db, clock } = dependencies;
   const { topupId } = await runIdempotentTransaction(db, idempotencyKey, async tx => {
-    await lockWallet(tx, user.id);
+    await lockOpenWallet(tx, user.id);
     const now = clock.getCurrentTime();
     assertCanSpend(user, now);
+    await assertWithinTopupLimit(tx, { userId: user.id, amountCents: amount, now });
 
     const id = randomUUID();
     await tx.insert(walletTxns).values({
@@ -37,7 +39,7 @@ export async function createTopup(
       refId: id,
       createdAt: now,
     });
-    await tx.insert(topups).values({ id, method, reconcileDueAt: addMilliseconds(now, MINUTE_MS) });
+    await tx.insert(topups).values({ id, method, reconcileDueAt: computeReconcileDueAt(now, now) });
     return { topupId: id };
   });
 

@@ -1,11 +1,11 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import type { Currency } from '../../db/schema/columns.js';
-import { topups } from '../../db/schema/payments.js';
+import { topups, type TopupRow } from '../../db/schema/payments.js';
 import { wallets, walletTxns, type WalletTxnRow } from '../../db/schema/wallet.js';
 import { NotFoundError } from '../../http/errors.js';
 
-export type TopupRecord = WalletTxnRow & typeof topups.$inferSelect & { currency: Currency };
+export type TopupRecord = WalletTxnRow & TopupRow & { currency: Currency };
 
 export async function findTopup(db: Queryable, topupId: string): Promise<TopupRecord> {
   const [topup] = await db

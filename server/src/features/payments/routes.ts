@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
+import { cancelTopup } from './cancel-topup.js';
 import { createTopup } from './create-topup.js';
-import { findOwnTopup } from './find-topup.js';
+import { findOwnTopup, findTopup } from './find-topup.js';
+import { allowFraming, renderReturnPage } from './return-page.js';
 import { topupInputSchema, topupSchema } from './schemas.js';
-import { cancelTopup, settleTopup } from './settle-topup.js';
-
-const RETURN_PAGE =
-  '<!doctype html><html lang="en"><title>Spotlot</title><p>You can return to Spotlot.</p></html>';
+import { trySettleTopup } from './settle-topup.js';
 
 export const paymentRoutes = [
   defineRoute(
@@ -39,6 +38,19 @@ export const paymentRoutes = [
   ),
   defineRoute(
     {
+      method: 'post',
+      path: '/wallet/topups/:id/cancel',
+      operationId: 'cancelTopup',
+      summary: 'Cancel a top-up unless it has been paid, and get its status',
+      access: 'member',
+      params: idParamsSchema,
+      response: topupSchema,
+    },
+    async (dependencies, { user, params }) =>
+      cancelTopup(dependencies, await findOwnTopup(dependencies.db, user.id, params.id)),
+  ),
+  defineRoute(
+    {
       method: 'get',
       path: '/payments/topups/:id/return',
       operationId: 'returnFromPayment',
@@ -48,9 +60,11 @@ export const paymentRoutes = [
       response: z.string(),
       isHtml: true,
     },
-    async (dependencies, { params }) => {
-      await settleTopup(dependencies, params.id);
-      return RETURN_PAGE;
+    async (dependencies, { params, response }) => {
+      await trySettleTopup(dependencies, await findTopup(dependencies.db, params.id));
+      const { stage } = await findTopup(dependencies.db, params.id);
+      allowFraming(response);
+      return renderReturnPage(stage);
     },
   ),
   defineRoute(
@@ -64,9 +78,11 @@ export const paymentRoutes = [
       response: z.string(),
       isHtml: true,
     },
-    async (dependencies, { params }) => {
-      await cancelTopup(dependencies, params.id);
-      return RETURN_PAGE;
+    async (dependencies, { params, response }) => {
+      const topup = await findTopup(dependencies.db, params.id);
+      const { stage } = await cancelTopup(dependencies, topup);
+      allowFraming(response);
+      return renderReturnPage(stage);
     },
   ),
 ];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { walletTxnStatusEnum } from '../../db/schema/wallet.js';
 import { createCentsSchema } from '../../http/validation.js';
-import { topupMethodSchema } from '../wallet/schemas.js';
+import { topupMethodSchema, topupStageSchema } from '../wallet/schemas.js';
 
 export const topupInputSchema = z
   .object({ amount: createCentsSchema(1_000, 200_000), method: topupMethodSchema })
@@ -11,6 +11,7 @@ export const topupSchema = z
   .object({
     id: z.string(),
     status: z.enum(walletTxnStatusEnum.enumValues),
+    stage: topupStageSchema,
     amountCents: z.int(),
     method: topupMethodSchema,
     approvalUrl: z.string().nullable(),

@@ -1,68 +1,51 @@
 import { eq } from 'drizzle-orm';
-import { runTransaction, type Database, type Transaction } from '../../db/database.js';
+import type { Transaction } from '../../db/database.js';
 import { topups } from '../../db/schema/payments.js';
-import { walletTxns, type WalletRow } from '../../db/schema/wallet.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { PaymentState } from '../../providers/payment-provider.js';
-import { postLedgerEntries } from '../wallet/ledger.js';
-import { lockWallet } from '../wallet/lock-wallets.js';
+import type { PaymentReversal, PaymentState } from '../../providers/payment-provider.js';
+import { captureIfApproved } from './capture-payment.js';
+import { creditTopup, reverseCredit } from './credit-topup.js';
+import { failTopup } from './fail-topup.js';
 import { findTopup, type TopupRecord } from './find-topup.js';
+import { updateTopup } from './update-topup.js';
 
-/** Reads the payment from the provider, captures it once approved, and applies the outcome once. */
-export async function settleTopup(dependencies: Dependencies, topupId: string): Promise<void> {
-  const { db, paymentProvider } = dependencies;
+/**
+ * Reads the payment from the provider, captures it once approved, and applies the outcome once.
+ * The return URL, webhooks and reconciliation all end here. `reportedReversals` come from a
+ * verified webhook, since the provider's order need not list a chargeback.
+ */
+export async function settleTopup(
+  dependencies: Dependencies,
+  topupId: string,
+  reportedReversals: PaymentReversal[] = [],
+): Promise<void> {
+  const { db, clock } = dependencies;
   const topup = await findTopup(db, topupId);
-  if (topup.status !== 'pending' || topup.providerOrderId === null) {
+  if (topup.providerOrderId === null) {
     return;
   }
-  let payment = await paymentProvider.getPaymentState(topup.providerOrderId);
-  if (payment.status === 'approved' && (await recordCaptureRequest(dependencies, topup))) {
-    payment = await paymentProvider.captureOrder(topup.providerOrderId);
-  }
-  await updatePendingTopup(db, topup, tx => applyPaymentState(tx, topup, payment));
-}
+  const payment = await captureIfApproved(dependencies, topup, topup.providerOrderId);
+  const listedReversals = payment.status === 'captured' ? payment.reversals : [];
 
-/** Fails a top-up that the member left without paying. An approved payment is captured instead. */
-export async function cancelTopup(dependencies: Dependencies, topupId: string): Promise<void> {
-  await settleTopup(dependencies, topupId);
-  await updatePendingTopup(
-    dependencies.db,
-    await findTopup(dependencies.db, topupId),
-    async (tx, topup) => {
-      if (topup.captureRequestedAt === null) {
-        await failTopup(tx, topupId, 'The payment was cancelled.');
-      }
-    },
-  );
-}
-
-/** Runs `update` under the wallet lock, unless the top-up has been settled meanwhile. */
-function updatePendingTopup<Result>(
-  db: Database,
-  { id, userId }: TopupRecord,
-  update: (tx: Transaction, topup: TopupRecord, wallet: WalletRow) => Promise<Result>,
-): Promise<Result | undefined> {
-  return runTransaction(db, async tx => {
-    const wallet = await lockWallet(tx, userId);
-    const topup = await findTopup(tx, id);
-    return topup.status === 'pending' ? update(tx, topup, wallet) : undefined;
-  });
-}
-
-function recordCaptureRequest(
-  { db, clock }: Dependencies,
-  topup: TopupRecord,
-): Promise<boolean | undefined> {
-  return updatePendingTopup(db, topup, async (tx, { id }, wallet) => {
-    if (wallet.closedAt !== null) {
-      return false;
+  // One transaction, so that a payment that is already reversed is never spendable.
+  await updateTopup(db, topup, async (tx, lockedTopup, wallet) => {
+    await applyPaymentState(tx, lockedTopup, payment);
+    for (const reversal of [...listedReversals, ...reportedReversals]) {
+      await reverseCredit(tx, { topupId, wallet, reversal, now: clock.getCurrentTime() });
     }
-    await tx
-      .update(topups)
-      .set({ captureRequestedAt: clock.getCurrentTime() })
-      .where(eq(topups.id, id));
-    return true;
   });
+}
+
+/** For a waiting payer: a failure is logged and left to reconciliation. */
+export async function trySettleTopup(
+  dependencies: Dependencies,
+  { id, status }: TopupRecord,
+): Promise<void> {
+  if (status === 'pending') {
+    await settleTopup(dependencies, id).catch((error: unknown) => {
+      dependencies.logger.error({ err: error, topupId: id }, 'Top-up settlement failed');
+    });
+  }
 }
 
 async function applyPaymentState(
@@ -70,28 +53,18 @@ async function applyPaymentState(
   topup: TopupRecord,
   payment: PaymentState,
 ): Promise<void> {
-  if (payment.status === 'declined') {
-    await failTopup(tx, topup.id, payment.reason ?? 'The payment was declined.');
-  } else if (payment.status === 'expired') {
-    await failTopup(tx, topup.id, 'The payment was not completed in time.');
-  } else if (payment.status === 'captured') {
-    if (payment.amountCents !== topup.amountCents || payment.currency !== topup.currency) {
-      throw new Error(
-        `Capture ${payment.captureId} is ${payment.amountCents} ${payment.currency} cents; top-up ${topup.id} expects ${topup.amountCents} ${topup.currency} cents`,
-      );
-    }
-    await postLedgerEntries(tx, [{ ...topup, status: 'done' }]);
-    await tx
-      .update(topups)
-      .set({ captureId: payment.captureId, reconcileDueAt: null })
-      .where(eq(topups.id, topup.id));
+  if (payment.status === 'captured' && topup.status !== 'done') {
+    await creditTopup(tx, topup, payment);
+    return;
   }
-}
-
-async function failTopup(tx: Transaction, topupId: string, failureMessage: string): Promise<void> {
-  await tx
-    .update(walletTxns)
-    .set({ status: 'failed', failureMessage })
-    .where(eq(walletTxns.id, topupId));
-  await tx.update(topups).set({ reconcileDueAt: null }).where(eq(topups.id, topupId));
+  if (topup.status !== 'pending') {
+    return;
+  }
+  if (payment.status === 'declined') {
+    await failTopup(tx, topup.id, 'declined', payment.reason);
+  } else if (payment.status === 'expired') {
+    await failTopup(tx, topup.id, 'expired');
+  } else if (payment.status === 'capture_pending') {
+    await tx.update(topups).set({ stage: 'capturing' }).where(eq(topups.id, topup.id));
+  }
 }

@@ -41,7 +41,9 @@ const POST_ENTRIES_SQL = `
   ), changed_wallets as (
     update wallets
     set balance_cents = balance_cents + change_cents,
-      unwithdrawn_earnings_cents = unwithdrawn_earnings_cents + earnings_cents
+      unwithdrawn_earnings_cents = unwithdrawn_earnings_cents + earnings_cents,
+      -- Money that reaches a closed wallet makes its closing payout due.
+      closing_due_at = closed_at
     from totals
     where user_id = any($2) and user_id = "userId"
       and (not requires_funds or balance_cents + change_cents >= 0)

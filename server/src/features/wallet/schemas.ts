@@ -1,11 +1,16 @@
 import { z } from 'zod';
-import { topupMethodEnum } from '../../db/schema/payments.js';
+import { topupMethodEnum, topupStageEnum } from '../../db/schema/payments.js';
+import { payoutStageEnum } from '../../db/schema/payouts.js';
 import { walletTxnStatusEnum, walletTxnTypeEnum } from '../../db/schema/wallet.js';
 import { currencySchema } from '../../http/validation.js';
 
 export const topupMethodSchema = z
   .enum(topupMethodEnum.enumValues, 'Choose card or PayPal.')
   .meta({ id: 'TopupMethod' });
+
+export const topupStageSchema = z.enum(topupStageEnum.enumValues).meta({ id: 'TopupStage' });
+
+const payoutStageSchema = z.enum(payoutStageEnum.enumValues).meta({ id: 'PayoutStage' });
 
 export const walletSchema = z
   .object({
@@ -30,7 +35,9 @@ export const walletTransactionSchema = z
     listingTitle: z.string().nullable(),
     orderId: z.string().nullable(),
     spotCount: z.int().nullable(),
-    topupMethod: z.enum(topupMethodEnum.enumValues).nullable(),
+    topupMethod: z.union([topupMethodSchema, z.null()]),
+    topupStage: z.union([topupStageSchema, z.null()]),
+    payoutStage: z.union([payoutStageSchema, z.null()]),
     failureMessage: z.string().nullable(),
     createdAt: z.date(),
   })

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { baseUrlSchema } from '../../config.js';
+import { SECOND_MS } from '../../utils/time.js';
+
+export const paypalSettingsSchema = z.object({
+  PAYPAL_BASE_URL: baseUrlSchema,
+  PAYPAL_CLIENT_ID: z.string().min(1),
+  PAYPAL_CLIENT_SECRET: z.string().min(1),
+  PAYPAL_WEBHOOK_ID: z.string().min(1),
+  PAYPAL_TIMEOUT_MS: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(10 * SECOND_MS),
+});
+
+export type PayPalSettings = z.output<typeof paypalSettingsSchema>;

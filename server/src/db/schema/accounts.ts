@@ -75,4 +75,28 @@ export const sessions = pgTable(
   ],
 );
 
+/** Has a row for every requested email, with or without an account, so both take the same time. */
+export const passwordResets = pgTable(
+  'password_resets',
+  {
+    emailHash: text().primaryKey(),
+    codeHash: text().notNull(),
+    failedAttemptCount: integer().notNull(),
+    expiresAt: timestamptz().notNull(),
+  },
+  table => [index('password_resets_expiry_index').on(table.expiresAt)],
+);
+
+/** Refuses sign-ups with the email of the deleted account `userId` while that is restricted. */
+export const signupBlocks = pgTable(
+  'signup_blocks',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    emailHash: text().notNull(),
+  },
+  table => [index('signup_blocks_email_index').on(table.emailHash)],
+);
+
 export type UserRow = typeof users.$inferSelect;

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
 import { users, type UserRow } from '../../db/schema/accounts.js';
@@ -34,4 +34,9 @@ export async function getUser(db: Queryable, userId: string): Promise<User> {
     throw new UnauthenticatedError();
   }
   return { ...user, ...toPublicUser(user), handle, email, dob };
+}
+
+/** Matches the user with the lower-case `email`, through the unique index. */
+export function matchEmail(email: string): SQL {
+  return sql`lower(${users.email}) = ${email}`;
 }

@@ -4,14 +4,18 @@ import type { Database } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
 import { users } from '../../db/schema/accounts.js';
 import { ApiError } from '../../http/errors.js';
-import { consumeRateLimit, resetRateLimit } from '../../http/rate-limit.js';
+import { consumeRateLimit, resetRateLimit, type RateLimit } from '../../http/rate-limit.js';
 import { MINUTE_MS } from '../../utils/time.js';
 
-export const FAILED_PASSWORD_LIMIT = {
+const FAILED_PASSWORD_LIMIT = {
   actionName: 'failed attempt',
   maxCount: 10,
   windowMs: 15 * MINUTE_MS,
 };
+
+export function createSignInRateLimit(email: string, ipAddress: string): RateLimit {
+  return { ...FAILED_PASSWORD_LIMIT, subjectKey: `${email} ${ipAddress}` };
+}
 
 /** Argon2id. Normalised first, because keyboards compose accented letters differently. */
 export function hashPassword(password: string): Promise<string> {

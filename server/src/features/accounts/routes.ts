@@ -1,9 +1,18 @@
 import { defineRoute } from '../../http/route.js';
 import { getUser } from './get-user.js';
-import { sessionSchema, signInSchema, signUpSchema, userSchema } from './schemas.js';
+import { passwordRoutes } from './password-routes.js';
+import {
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+  supportDetailsSchema,
+  userChangesSchema,
+  userSchema,
+} from './schemas.js';
 import { deleteSession } from './sessions.js';
 import { signIn } from './sign-in.js';
 import { signUp } from './sign-up.js';
+import { updateUser } from './update-user.js';
 
 export const accountRoutes = [
   defineRoute(
@@ -53,4 +62,29 @@ export const accountRoutes = [
     },
     ({ db }, { user }) => getUser(db, user.id),
   ),
+  defineRoute(
+    {
+      method: 'patch',
+      path: '/me',
+      operationId: 'updateCurrentUser',
+      summary: 'Change the handle or the email preference',
+      access: 'member',
+      body: userChangesSchema,
+      response: userSchema,
+      errorStatuses: [409],
+    },
+    ({ db }, { user, body }) => updateUser(db, user.id, body),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/support',
+      operationId: 'getSupportDetails',
+      summary: 'Get the support address',
+      access: 'public',
+      response: supportDetailsSchema,
+    },
+    ({ config }) => ({ email: config.SUPPORT_EMAIL }),
+  ),
+  ...passwordRoutes,
 ];

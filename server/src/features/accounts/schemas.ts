@@ -8,8 +8,10 @@ import {
 import { addressSchema } from './address-schema.js';
 
 const PASSWORD_LENGTH_MESSAGE = 'Use 8 to 128 characters.';
+const HANDLE_MESSAGE = 'Use 3 to 20 letters, digits or underscores.';
+const RESET_CODE_MESSAGE = 'Enter the 6-digit code.';
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string(PASSWORD_LENGTH_MESSAGE)
   .min(8, PASSWORD_LENGTH_MESSAGE)
   .max(128, PASSWORD_LENGTH_MESSAGE);
@@ -45,6 +47,42 @@ export const signInSchema = z
   .object({ email: emailSchema, password: currentPasswordSchema, device: deviceSchema.optional() })
   .meta({ id: 'SignInInput' });
 
+export const userChangesSchema = z
+  .object({
+    handle: z
+      .string(HANDLE_MESSAGE)
+      .trim()
+      .regex(/^\w{3,20}$/, HANDLE_MESSAGE),
+    isEmailEnabled: z.boolean('Choose on or off.'),
+  })
+  .partial()
+  .meta({ id: 'UserChanges' });
+
+export const passwordChangeSchema = z
+  .object({ password: currentPasswordSchema, newPassword: newPasswordSchema })
+  .meta({ id: 'PasswordChangeInput' });
+
+export const resetRequestSchema = z
+  .object({ email: emailSchema })
+  .meta({ id: 'ResetRequestInput' });
+
+export const resetCodeSchema = z
+  .object({
+    email: emailSchema,
+    code: z
+      .string(RESET_CODE_MESSAGE)
+      .overwrite(code => code.normalize('NFKC').replace(/[\s-]/g, ''))
+      .regex(/^\d{6}$/, RESET_CODE_MESSAGE)
+      .meta({ description: 'Spaces and dashes are ignored' }),
+  })
+  .meta({ id: 'ResetCodeInput' });
+
+export const passwordResetSchema = z
+  .object({ ...resetCodeSchema.shape, password: newPasswordSchema })
+  .meta({ id: 'PasswordResetInput' });
+
+export const supportDetailsSchema = z.object({ email: z.string() }).meta({ id: 'SupportDetails' });
+
 export const publicUserSchema = z
   .object({
     id: z.string(),
@@ -77,6 +115,10 @@ export const sessionSchema = z
 
 export type SignUpInput = z.infer<typeof signUpSchema>;
 export type SignInInput = z.infer<typeof signInSchema>;
+export type UserChanges = z.infer<typeof userChangesSchema>;
+export type PasswordChangeInput = z.infer<typeof passwordChangeSchema>;
+export type ResetCodeInput = z.infer<typeof resetCodeSchema>;
+export type PasswordResetInput = z.infer<typeof passwordResetSchema>;
 export type PublicUser = z.infer<typeof publicUserSchema>;
 export type User = z.infer<typeof userSchema>;
 export type Session = z.infer<typeof sessionSchema>;

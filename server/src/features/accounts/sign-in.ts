@@ -1,10 +1,11 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { runTransaction } from '../../db/database.js';
 import { users } from '../../db/schema/accounts.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/errors.js';
 import { consumeRateLimit, resetRateLimit } from '../../http/rate-limit.js';
-import { FAILED_PASSWORD_LIMIT, verifyPassword } from './passwords.js';
+import { matchEmail } from './get-user.js';
+import { createSignInRateLimit, verifyPassword } from './passwords.js';
 import type { Session, SignInInput } from './schemas.js';
 import { createSession } from './sessions.js';
 
@@ -20,13 +21,10 @@ export async function signIn(
   ipAddress = '',
 ): Promise<Session> {
   // Counted before the check and reset on success, so concurrent guesses cannot exceed the limit.
-  const rateLimit = { ...FAILED_PASSWORD_LIMIT, subjectKey: `${email} ${ipAddress}` };
+  const rateLimit = createSignInRateLimit(email, ipAddress);
   await consumeRateLimit(db, rateLimit);
 
-  const [user] = await db
-    .select()
-    .from(users)
-    .where(sql`lower(${users.email}) = ${email}`);
+  const [user] = await db.select().from(users).where(matchEmail(email));
   const isPasswordCorrect = await verifyPassword(user?.passwordHash ?? null, password);
   if (!user?.passwordHash || !isPasswordCorrect) {
     throw new InvalidCredentialsError();

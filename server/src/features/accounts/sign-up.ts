@@ -1,5 +1,4 @@
 import { randomInt } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../db/database.js';
 import { users } from '../../db/schema/accounts.js';
 import type { Country, Currency } from '../../db/schema/columns.js';
@@ -9,9 +8,11 @@ import { ApiError } from '../../http/errors.js';
 import { consumeRateLimit } from '../../http/rate-limit.js';
 import { HOUR_MS } from '../../utils/time.js';
 import { assertEligible } from './eligibility.js';
+import { matchEmail } from './get-user.js';
 import { hashPassword } from './passwords.js';
 import type { Session, SignUpInput } from './schemas.js';
 import { createSession } from './sessions.js';
+import { assertSignupNotBlocked } from './signup-blocks.js';
 
 const CURRENCY_BY_COUNTRY: Record<Country, Currency> = { CA: 'CAD', US: 'USD' };
 const MAX_HANDLE_ATTEMPT_COUNT = 10;
@@ -42,12 +43,17 @@ export async function signUp(
       currency,
       createdAt: now,
     });
+    // After the insert, which waits for a concurrent deletion of the account with this email.
+    await assertSignupNotBlocked(tx, config, { email, now });
     await tx.insert(wallets).values({ userId, currency });
     return createSession(tx, { userId, device, now });
   });
 }
 
-async function insertUser(tx: Transaction, user: typeof users.$inferInsert): Promise<string> {
+async function insertUser(
+  tx: Transaction,
+  user: typeof users.$inferInsert & { email: string },
+): Promise<string> {
   for (let attemptIndex = 0; attemptIndex < MAX_HANDLE_ATTEMPT_COUNT; attemptIndex += 1) {
     const handle = `member_${randomInt(1_000_000, 10_000_000)}`;
     const [insertedUser] = await tx
@@ -58,7 +64,7 @@ async function insertUser(tx: Transaction, user: typeof users.$inferInsert): Pro
     if (insertedUser) {
       return insertedUser.id;
     }
-    if ((await tx.$count(users, sql`lower(${users.email}) = ${user.email}`)) > 0) {
+    if ((await tx.$count(users, matchEmail(user.email))) > 0) {
       const message = 'An account with this email already exists.';
       throw new ApiError(409, 'email_taken', message, { email: message });
     }

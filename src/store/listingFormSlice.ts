@@ -1,11 +1,113 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ListingStep } from '../constants/listingForm';
+import { sellingApi, type DraftCreation } from '../services/sellingApi';
+import type { Listing } from '../types/api';
+import type { FormPhoto, ListingFormValues } from '../types/listingForm';
+import { EMPTY_FORM_VALUES, toFormValues } from '../utils/listingForm';
 import { sessionEnded } from './sessionSlice';
 
-const initialState = {};
+export interface ListingFormState {
+  step: ListingStep;
+  values: ListingFormValues;
+  photos: FormPhoto[];
+  hasChanges: boolean;
+  /** The form was opened to edit an existing listing. */
+  isEditing: boolean;
+  /** The server's draft that the form saves to, once there is one. */
+  listingId: string | null;
+  /** A request to create the draft whose outcome is not known yet. */
+  pendingCreation: DraftCreation | null;
+}
 
+const initialState: ListingFormState = {
+  step: 'photos',
+  values: EMPTY_FORM_VALUES,
+  photos: [],
+  hasChanges: false,
+  isEditing: false,
+  listingId: null,
+  pendingCreation: null,
+};
+
+/** The listing form in progress. It is persisted, so it survives a restart. */
 export const listingFormSlice = createSlice({
   name: 'listingForm',
   initialState,
-  reducers: {},
-  extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
+  reducers: {
+    formCleared: () => initialState,
+    listingLoaded(_state, { payload }: PayloadAction<{ listing: Listing; isEditing: boolean }>) {
+      const { listing, isEditing } = payload;
+      return {
+        ...initialState,
+        values: toFormValues(listing),
+        photos: listing.photoUrls.map((url, index) => ({
+          id: String(index),
+          url,
+          localFile: null,
+        })),
+        isEditing,
+        listingId: isEditing ? listing.id : null,
+      };
+    },
+    stepOpened(state, { payload }: PayloadAction<ListingStep>) {
+      state.step = payload;
+    },
+    valuesChanged(state, { payload }: PayloadAction<ListingFormValues>) {
+      state.values = payload;
+      state.hasChanges = true;
+    },
+    photosAdded(state, { payload }: PayloadAction<FormPhoto[]>) {
+      state.photos.push(...payload);
+      state.hasChanges = true;
+    },
+    photoUploaded(state, { payload }: PayloadAction<Pick<FormPhoto, 'id' | 'url'>>) {
+      const photo = state.photos.find(({ id }) => id === payload.id);
+      if (photo) {
+        photo.url = payload.url;
+      }
+    },
+    photoMoved(state, { payload }: PayloadAction<{ fromIndex: number; toIndex: number }>) {
+      const movedPhotos = state.photos.splice(payload.fromIndex, 1);
+      state.photos.splice(payload.toIndex, 0, ...movedPhotos);
+      state.hasChanges = true;
+    },
+    photoRemoved(state, { payload: photoId }: PayloadAction<string>) {
+      state.photos = state.photos.filter(({ id }) => id !== photoId);
+      state.hasChanges = true;
+    },
+    creationStarted(state, { payload }: PayloadAction<DraftCreation>) {
+      state.pendingCreation = payload;
+      state.hasChanges = true;
+    },
+    /** `listingId` is null when the server refused the draft. */
+    creationSettled(state, { payload }: PayloadAction<{ listingId: string | null }>) {
+      state.listingId = payload.listingId;
+      state.pendingCreation = null;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addMatcher(sellingApi.endpoints.deleteDraft.matchFulfilled, (state, { meta }) =>
+        meta.arg.originalArgs === state.listingId ? initialState : state,
+      ),
+  selectors: {
+    selectListingForm: state => state,
+    selectFormStep: state => state.step,
+    selectFormPhotos: state => state.photos,
+  },
 });
+
+export const {
+  formCleared,
+  listingLoaded,
+  stepOpened,
+  valuesChanged,
+  photosAdded,
+  photoUploaded,
+  photoMoved,
+  photoRemoved,
+  creationStarted,
+  creationSettled,
+} = listingFormSlice.actions;
+export const { selectListingForm, selectFormStep, selectFormPhotos } = listingFormSlice.selectors;

@@ -6,9 +6,12 @@ export interface PickedPhoto {
 
 export type PhotoSource = 'camera' | 'library';
 
+/** `permission_unknown`: the picker closed without a photo, and a denied permission may be why. */
+export type PhotoPickerFailure =
+  'permission_denied' | 'permission_unknown' | 'camera_unavailable' | 'failed';
+
 export type PhotoPickerResult =
-  | { status: 'picked'; photos: PickedPhoto[] }
-  | { status: 'cancelled' | 'permission_denied' | 'camera_unavailable' | 'failed' };
+  { status: 'picked'; photos: PickedPhoto[] } | { status: 'cancelled' | PhotoPickerFailure };
 
 export interface PhotoPicker {
   pickPhotos: (source: PhotoSource, maxCount: number) => Promise<PhotoPickerResult>;

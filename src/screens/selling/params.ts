@@ -1,5 +1,6 @@
 export type SellingParamList = {
   CreateListing: { listingId: string; mode: 'edit' | 'duplicate' } | undefined;
+  ListingSubmitted: { listingId: string };
   ReviewQueue: undefined;
   ReviewDetail: { listingId: string };
 };

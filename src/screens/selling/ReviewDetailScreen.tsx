@@ -1,0 +1,76 @@
+import type { JSX } from 'react';
+import {
+  ActionBar,
+  Button,
+  Notice,
+  QueryView,
+  Screen,
+  ScrollContent,
+} from '../../components/common';
+import { StackHeader } from '../../components/navigation/Header';
+import { DecisionBar } from '../../components/review/DecisionBar';
+import { ModerationBar } from '../../components/review/ModerationBar';
+import { ReviewedListing } from '../../components/review/ReviewedListing';
+import type { StackScreenProps } from '../../navigation/types';
+import { useGetListingReviewQuery } from '../../services/reviewApi';
+import type { ListingReview } from '../../types/api';
+
+export const ReviewDetailScreen = ({
+  navigation,
+  route,
+}: StackScreenProps<'ReviewDetail'>): JSX.Element => {
+  const query = useGetListingReviewQuery(route.params.listingId);
+
+  const openNextListing = ({ nextListingId }: ListingReview): void =>
+    nextListingId === null
+      ? navigation.popTo('ReviewQueue')
+      : navigation.replace('ReviewDetail', { listingId: nextListingId });
+
+  return (
+    <Screen
+      header={<StackHeader title="Review listing" />}
+      offlineMessage="Reconnect to decide on this listing."
+    >
+      <QueryView query={query}>
+        {review => (
+          <>
+            <ScrollContent onRefresh={query.refetch}>
+              <ReviewedListing review={review} />
+            </ScrollContent>
+            <ReviewActions review={review} onNext={() => openNextListing(review)} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+interface ReviewActionsProps {
+  review: ListingReview;
+  onNext: () => void;
+}
+
+const ReviewActions = ({ review, onNext }: ReviewActionsProps): JSX.Element => {
+  const { listing, canDecide, canModerate, nextListingId } = review;
+  if (canDecide) {
+    return <DecisionBar listing={listing} onDecided={onNext} />;
+  }
+  if (canModerate) {
+    return <ModerationBar listing={listing} />;
+  }
+  return (
+    <ActionBar>
+      <Notice
+        message={
+          listing.isSeller
+            ? 'Another reviewer must decide on your own listing.'
+            : "This listing isn't waiting for a decision."
+        }
+      />
+      <Button
+        label={nextListingId === null ? 'Go to the queue' : 'Next listing'}
+        onPress={onNext}
+      />
+    </ActionBar>
+  );
+};

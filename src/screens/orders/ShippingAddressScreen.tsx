@@ -1,0 +1,24 @@
+import type { JSX } from 'react';
+import { Screen } from '../../components/common';
+import { StackHeader } from '../../components/navigation/Header';
+import { AddressForm } from '../../components/orders/AddressForm';
+import { useCurrentUser } from '../../contexts/CurrentUserContext';
+import { useSetSavedAddressMutation } from '../../services/ordersApi';
+
+export const ShippingAddressScreen = (): JSX.Element => {
+  const user = useCurrentUser();
+  const [setSavedAddress] = useSetSavedAddressMutation();
+  return (
+    <Screen
+      header={<StackHeader title="Shipping address" />}
+      offlineMessage="Reconnect to save your address."
+    >
+      <AddressForm
+        address={user.address}
+        countries={['CA', 'US']}
+        privacyMessage="We add it to new orders only. Just that order's seller and our staff can see it."
+        onSubmit={address => setSavedAddress(address).unwrap()}
+      />
+    </Screen>
+  );
+};

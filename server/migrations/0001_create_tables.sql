@@ -391,6 +391,7 @@ CREATE INDEX "entries_user_index" ON "entries" USING btree ("user_id","status","
 CREATE INDEX "entries_unseen_result_index" ON "entries" USING btree ("user_id") WHERE "entries"."has_unseen_result";--> statement-breakpoint
 CREATE INDEX "spots_holder_index" ON "spots" USING btree ("listing_id","user_id") WHERE "spots"."held_until" is not null;--> statement-breakpoint
 CREATE INDEX "staff_actions_sequence_index" ON "staff_actions" USING btree ("sequence");--> statement-breakpoint
+CREATE INDEX "staff_actions_subject_index" ON "staff_actions" USING btree ("subject_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "wallet_txns_reference_key" ON "wallet_txns" USING btree ("type","ref_id") WHERE "wallet_txns"."type" <> 'spot_purchase';--> statement-breakpoint
 CREATE INDEX "wallet_txns_user_index" ON "wallet_txns" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "wallet_txns_user_time_index" ON "wallet_txns" USING btree ("user_id","created_at");--> statement-breakpoint

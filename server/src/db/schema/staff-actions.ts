@@ -33,7 +33,10 @@ export const staffActions = pgTable(
     reason: text(),
     createdAt: timestamptz().notNull(),
   },
-  table => [index('staff_actions_sequence_index').on(table.sequence)],
+  table => [
+    index('staff_actions_sequence_index').on(table.sequence),
+    index('staff_actions_subject_index').on(table.subjectId, table.createdAt),
+  ],
 );
 
 export type StaffActionRow = typeof staffActions.$inferSelect;

@@ -5,6 +5,7 @@ import { getSingleRow } from '../../db/rows.js';
 import { listings } from '../../db/schema/listings.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { entries } from '../../db/schema/spots.js';
+import { countOrdersNeedingAction } from '../orders/list-orders.js';
 import type { ActivitySummary } from './schemas.js';
 
 /** A badge shows "99+" from here on, so counting further would only slow every poll. */
@@ -46,5 +47,8 @@ const summaryQuery = definePreparedQuery('select_activity_summary', db => {
 });
 
 export async function getActivitySummary(db: Queryable, userId: string): Promise<ActivitySummary> {
-  return getSingleRow(await summaryQuery(db).execute({ userId }));
+  return {
+    ...getSingleRow(await summaryQuery(db).execute({ userId })),
+    actionableOrderCount: await countOrdersNeedingAction(db, userId),
+  };
 }

@@ -1,7 +1,6 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import { listings } from '../../db/schema/listings.js';
-import { orders } from '../../db/schema/orders.js';
 import { entries, spots } from '../../db/schema/spots.js';
 import { fetchPage, mapPage, type Page } from '../../http/pagination.js';
 import { listingSummaryColumns, toListingSummary } from '../listings/listing-summary.js';
@@ -13,17 +12,16 @@ export async function listEntries(
   { status, page }: EntriesQuery,
 ): Promise<Page<Entry>> {
   const query = db
-    .select({ entry: entries, listing: listingSummaryColumns, orderId: orders.id })
+    .select({ entry: entries, listing: listingSummaryColumns })
     .from(entries)
     .innerJoin(listings, eq(listings.id, entries.listingId))
-    .leftJoin(orders, and(eq(orders.listingId, entries.listingId), eq(orders.buyerId, userId)))
     .where(and(eq(entries.userId, userId), eq(entries.status, status)))
     .orderBy(desc(entries.updatedAt), desc(entries.listingId));
   const rows = await fetchPage(query, page);
   const listingIds = rows.items.map(row => row.listing.id);
   const spotNumbersByListingId = await findOwnedSpotNumbers(db, userId, listingIds);
 
-  return mapPage(rows, ({ entry, listing, orderId }) => {
+  return mapPage(rows, ({ entry, listing }) => {
     const spotNumbers = spotNumbersByListingId.get(listing.id) ?? [];
     const paidCents = spotNumbers.length * listing.spotPriceCents;
     return {
@@ -33,8 +31,6 @@ export async function listEntries(
       spotNumbers,
       paidCents,
       refundedCents: entry.isRefunded ? paidCents : 0,
-      hasUnseenResult: entry.hasUnseenResult,
-      orderId,
     };
   });
 }

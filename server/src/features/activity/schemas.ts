@@ -19,11 +19,6 @@ export const entrySchema = z
     spotNumbers: z.array(z.int()),
     paidCents: z.int(),
     refundedCents: z.int(),
-    hasUnseenResult: z.boolean(),
-    orderId: z
-      .string()
-      .nullable()
-      .meta({ description: 'Set if the member won or bought the item' }),
   })
   .meta({ id: 'Entry' });
 
@@ -31,6 +26,7 @@ export const activitySummarySchema = z
   .object({
     unreadNotificationCount: z.int().meta({ description: 'Counts up to 100' }),
     latestNotificationId: z.string().nullable(),
+    actionableOrderCount: z.int().meta({ description: 'Orders to ship or to give an address for' }),
     rejectedListingCount: z.int().meta({ description: 'Counts up to 100' }),
     unseenResultListingIds: z
       .array(z.string())

@@ -1,0 +1,28 @@
+import type { Dependencies } from '../../dependencies.js';
+import type { SessionUser } from '../../http/authentication.js';
+import { toPublicUser } from '../accounts/get-user.js';
+import { getSellerHistory } from '../orders/seller-history.js';
+import { getWallet } from '../wallet/get-wallet.js';
+import { findMember } from './find-member.js';
+import type { Member } from './schemas.js';
+
+export async function getMember(
+  { db, clock }: Dependencies,
+  reviewer: SessionUser,
+  memberId: string,
+): Promise<Member> {
+  const member = await findMember(db, memberId);
+  const { country, isReviewer, suspensionReason, selfExcludedUntil } = member;
+  const isSelfExcluded = selfExcludedUntil !== null && clock.getCurrentTime() < selfExcludedUntil;
+  return {
+    ...toPublicUser(member),
+    ...(await getSellerHistory(db, memberId)),
+    wallet: await getWallet(db, memberId),
+    country,
+    isReviewer,
+    suspensionReason,
+    selfExcludedUntil: isSelfExcluded ? selfExcludedUntil : null,
+    canSuspend: suspensionReason === null && member.deletedAt === null && memberId !== reviewer.id,
+    canReinstate: suspensionReason !== null,
+  };
+}

@@ -1,0 +1,41 @@
+import { expect, it } from 'vitest';
+import { createDrawnListing, createPendingListing } from '../support/listings.js';
+import { createDeliveredOrder, createDisputedOrder, decideDispute } from '../support/orders.js';
+import { randomSource } from '../support/test-server.js';
+import { createReviewer, createUser, getJson, PASSWORD } from '../support/users.js';
+
+const EMPTY_COUNTS = { listingCount: 0, payoutCount: 0, disputeCount: 0, failingDrawCount: 0 };
+
+const getQueueCounts = async () => getJson(await createReviewer(), '/staff/queues');
+
+it('counts pending listings in both currencies', async () => {
+  await createPendingListing();
+  await createPendingListing({ seller: await createUser({ country: 'CA' }) });
+
+  expect(await getQueueCounts()).toEqual({ ...EMPTY_COUNTS, listingCount: 2 });
+});
+
+it('counts a first payout', async () => {
+  const { seller } = await createDeliveredOrder();
+  await seller.client
+    .put('/wallet/payout-method')
+    .send({ email: 'pay@example.com', password: PASSWORD });
+
+  await seller.client.post('/wallet/payouts').send({ amount: 1_000 }).expect(200);
+
+  expect(await getQueueCounts()).toEqual({ ...EMPTY_COUNTS, payoutCount: 1 });
+});
+
+it('counts open disputes only', async () => {
+  await createDisputedOrder();
+  await decideDispute(await createReviewer(), await createDisputedOrder(), 'dismiss').expect(200);
+
+  expect(await getQueueCounts()).toEqual({ ...EMPTY_COUNTS, disputeCount: 1 });
+});
+
+it('counts a failing draw', async () => {
+  randomSource.isFailing = true;
+  await createDrawnListing();
+
+  expect(await getQueueCounts()).toEqual({ ...EMPTY_COUNTS, failingDrawCount: 1 });
+});

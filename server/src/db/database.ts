@@ -8,7 +8,7 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 /** A pool or an open transaction. */
 export type Queryable = NodePgDatabase;
 
-const POOL_SIZE = 16;
+export const DEFAULT_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
@@ -32,7 +32,7 @@ export function createDatabase(
 ): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: DEFAULT_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     ...poolOptions,
   });

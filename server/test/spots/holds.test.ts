@@ -72,6 +72,17 @@ it("does not release another member's hold", async () => {
   expect((await getGrid(otherBuyer, listing)).heldNumbers).toEqual([7]);
 });
 
+it('releases all holds of the member and no others', async () => {
+  const listing = await createLiveListing();
+  const buyer = await createUser();
+  await holdSpots(buyer, listing, [1, 2, 3]);
+  await holdSpots(await createUser(), listing, [7]);
+
+  await buyer.client.delete(`/listings/${listing.id}/holds`);
+
+  expect(await getGrid(buyer, listing)).toMatchObject({ activeHolds: [], heldNumbers: [7] });
+});
+
 it('adds the requested number of random spots to existing holds', async () => {
   const listing = await createLiveListing();
   const buyer = await createUser();

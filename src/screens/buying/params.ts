@@ -4,4 +4,5 @@ export type BuyingParamList = {
   Checkout: { listingId: string; spotNumbers: number[] };
   DrawResult: { listingId: string };
   Certificate: { listingId: string };
+  CertificateVerification: { listingId: string };
 };

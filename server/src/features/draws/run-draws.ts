@@ -3,6 +3,7 @@ import type { DrawRow } from '../../db/schema/draws.js';
 import { listings, type ListingRow } from '../../db/schema/listings.js';
 import type { Dependencies } from '../../dependencies.js';
 import { processDueRows } from '../../jobs/process-due-rows.js';
+import { getRedactedMessage } from '../../logger.js';
 import { findListing } from '../listings/find-listing.js';
 import { assignTicket, PROVIDER_RETRY_DELAY_MS } from './create-tickets.js';
 import { computeEntriesHash, listDrawEntries } from './draw-entries.js';
@@ -67,7 +68,7 @@ async function recordDrawFailure(
     .update(listings)
     .set({
       drawFailedAt: sql`coalesce(${listings.drawFailedAt}, ${clock.getCurrentTime()})`,
-      drawFailureMessage: error instanceof Error ? error.message : String(error),
+      drawFailureMessage: getRedactedMessage(error),
     })
     .where(eq(listings.id, listingId));
 }

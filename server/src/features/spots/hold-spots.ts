@@ -90,9 +90,10 @@ export async function holdSpots(
   });
 }
 
-export async function releaseHold(
+/** Releases the buyer's hold on `spotNumber` or, without it, all their holds on the listing. */
+export async function releaseHolds(
   { db, clock }: Dependencies,
-  { buyer, listingId, spotNumber }: HoldTarget & { spotNumber: number },
+  { buyer, listingId, spotNumber }: HoldTarget & { spotNumber?: number },
 ): Promise<ActiveHolds> {
   assertVisible(await findListing(db, listingId), buyer);
   const scope = { listingId, userId: buyer.id, now: clock.getCurrentTime() };
@@ -103,7 +104,7 @@ export async function releaseHold(
       .where(
         and(
           eq(spots.listingId, listingId),
-          eq(spots.number, spotNumber),
+          spotNumber === undefined ? undefined : eq(spots.number, spotNumber),
           eq(spots.userId, buyer.id),
           eq(spots.state, 'held'),
         ),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { getSpotGrid } from './get-spot-grid.js';
-import { holdSpots, releaseHold } from './hold-spots.js';
+import { holdSpots, releaseHolds } from './hold-spots.js';
 import { purchaseSpots } from './purchase-spots.js';
 import {
   activeHoldsSchema,
@@ -52,7 +52,20 @@ export const spotRoutes = [
       response: activeHoldsSchema,
     },
     (dependencies, { user, params }) =>
-      releaseHold(dependencies, { buyer: user, listingId: params.id, spotNumber: params.number }),
+      releaseHolds(dependencies, { buyer: user, listingId: params.id, spotNumber: params.number }),
+  ),
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/listings/:id/holds',
+      operationId: 'releaseAllHolds',
+      summary: 'Release every spot that the member holds on a listing',
+      access: 'member',
+      params: idParamsSchema,
+      response: activeHoldsSchema,
+    },
+    (dependencies, { user, params }) =>
+      releaseHolds(dependencies, { buyer: user, listingId: params.id }),
   ),
   defineRoute(
     {

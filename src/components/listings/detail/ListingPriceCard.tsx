@@ -1,0 +1,70 @@
+import Star from 'lucide-react-native/icons/star';
+import type { JSX } from 'react';
+import { useServerTime } from '../../../hooks/useServerTime';
+import type { Listing } from '../../../types/api';
+import { formatCents } from '../../../utils/money';
+import { formatOdds } from '../../../utils/spots';
+import { formatCount, formatInteger } from '../../../utils/text';
+import { formatDuration, formatMonthDay } from '../../../utils/time';
+import { Card, Column, Icon, Row, StatisticRow, Text } from '../../common';
+import { SoldProgressBar } from '../SoldProgress';
+import type { ListingSectionProps } from './types';
+
+export const ListingPriceCard = ({ listing, phase }: ListingSectionProps): JSX.Element => {
+  const timeStatistic = useTimeStatistic({ listing, phase });
+  return (
+    <Card>
+      <StatisticRow
+        statistics={[
+          { label: 'Spot price', value: formatCents(listing.spotPriceCents) },
+          { label: 'Total price', value: formatCents(listing.totalPriceCents) },
+          timeStatistic,
+        ]}
+      />
+      <SaleProgress listing={listing} />
+    </Card>
+  );
+};
+
+const SaleProgress = ({ listing }: { listing: Listing }): JSX.Element => (
+  <Column gap={8}>
+    <SoldProgressBar listing={listing} />
+    <Row gap={2} justify="space-between" isWrapping>
+      <Text variant="label">
+        {formatInteger(listing.soldCount)} of {formatCount(listing.spotCount, 'spot')} sold
+      </Text>
+      {listing.ownedSpotCount > 0 && !listing.isRefunded ? (
+        <Row gap={4}>
+          <Icon icon={Star} size={13} color="accentText" isFilled />
+          <Text variant="label" color="accentText">
+            You own {formatInteger(listing.ownedSpotCount)}
+          </Text>
+        </Row>
+      ) : (
+        <Text variant="caption" color="textSecondary">
+          {formatOdds(1, listing.spotCount)} each
+        </Text>
+      )}
+    </Row>
+  </Column>
+);
+
+function useTimeStatistic({ listing, phase }: ListingSectionProps): {
+  label: string;
+  value: string;
+} {
+  const { endsAt, closedAt } = listing;
+  const remainingTime = useServerTime(nowMs =>
+    phase === 'live' && endsAt !== null ? formatDuration(Date.parse(endsAt) - nowMs) : null,
+  );
+
+  if (remainingTime !== null) {
+    return { label: 'Ends in', value: remainingTime };
+  }
+  if (endsAt === null) {
+    return { label: 'Runs for', value: formatCount(listing.durationDays, 'day') };
+  }
+  return phase === 'filled'
+    ? { label: 'Spots left', value: '0' }
+    : { label: 'Ended', value: formatMonthDay(closedAt ?? endsAt) };
+}

@@ -1,0 +1,27 @@
+import type { JSX } from 'react';
+import { CheckoutContent } from '../../components/checkout/CheckoutContent';
+import { QueryView, Screen } from '../../components/common';
+import { StackHeader } from '../../components/navigation/Header';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
+import type { StackScreenProps } from '../../navigation/types';
+import { useGetListingQuery } from '../../services/listingsApi';
+import { useGetSpotGridQuery } from '../../services/spotsApi';
+import { useGetWalletQuery } from '../../services/walletApi';
+import { combineQueries } from '../../utils/combineQueries';
+
+export const CheckoutScreen = ({ route }: StackScreenProps<'Checkout'>): JSX.Element => {
+  const { listingId, spotNumbers } = route.params;
+  const query = combineQueries({
+    listing: useGetListingQuery(listingId),
+    grid: useGetSpotGridQuery(listingId, usePollingOptions()),
+    wallet: useGetWalletQuery(),
+  });
+
+  return (
+    <Screen header={<StackHeader title="Checkout" />} offlineMessage="Reconnect to pay.">
+      <QueryView query={query}>
+        {data => <CheckoutContent {...data} spotNumbers={spotNumbers} />}
+      </QueryView>
+    </Screen>
+  );
+};

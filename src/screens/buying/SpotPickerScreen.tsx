@@ -1,0 +1,31 @@
+import type { JSX } from 'react';
+import { QueryView, Screen } from '../../components/common';
+import { SpotGridSkeleton } from '../../components/spots/SpotGridSkeleton';
+import { SpotPicker } from '../../components/spots/SpotPicker';
+import { SpotPickerHeader } from '../../components/spots/SpotPickerHeader';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
+import type { StackScreenProps } from '../../navigation/types';
+import { useGetListingQuery } from '../../services/listingsApi';
+import { useGetSpotGridQuery } from '../../services/spotsApi';
+import { combineQueries } from '../../utils/combineQueries';
+
+export const SpotPickerScreen = ({ route }: StackScreenProps<'SpotPicker'>): JSX.Element => {
+  const { listingId } = route.params;
+  const listingQuery = useGetListingQuery(listingId);
+  const gridQuery = useGetSpotGridQuery(listingId, usePollingOptions());
+  const soldCount = gridQuery.currentData?.soldNumbers.length;
+
+  return (
+    <Screen
+      header={<SpotPickerHeader listing={listingQuery.currentData} soldCount={soldCount} />}
+      offlineMessage="Reconnect to pick spots."
+    >
+      <QueryView
+        query={combineQueries({ listing: listingQuery, grid: gridQuery })}
+        skeleton={<SpotGridSkeleton />}
+      >
+        {data => <SpotPicker {...data} onRefresh={gridQuery.refetch} />}
+      </QueryView>
+    </Screen>
+  );
+};

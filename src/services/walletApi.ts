@@ -1,4 +1,12 @@
-import type { ResponseOf, Wallet } from '../types/api';
+import type {
+  PayoutInput,
+  PayoutMethodInput,
+  ResponseOf,
+  Topup,
+  TopupInput,
+  Wallet,
+  WalletTransaction,
+} from '../types/api';
 import { api, PAGING_OPTIONS } from './api';
 
 export const walletApi = api.injectEndpoints({
@@ -16,7 +24,48 @@ export const walletApi = api.injectEndpoints({
       }),
       providesTags: ['Wallet'],
     }),
+    createTopup: build.mutation<Topup, { input: TopupInput; idempotencyKey: string }>({
+      query: ({ input, idempotencyKey }) => ({
+        url: '/wallet/topups',
+        method: 'post',
+        data: input,
+        idempotencyKey,
+      }),
+    }),
+    getTopup: build.query<Topup, string>({
+      query: topupId => ({ url: `/wallet/topups/${topupId}` }),
+      providesTags: ['Wallet'],
+    }),
+    cancelTopup: build.mutation<Topup, string>({
+      query: topupId => ({ url: `/wallet/topups/${topupId}/cancel`, method: 'post' }),
+      invalidatesTags: ['Wallet'],
+    }),
+    setPayoutMethod: build.mutation<Wallet, PayoutMethodInput>({
+      query: data => ({ url: '/wallet/payout-method', method: 'put', data }),
+      invalidatesTags: ['Wallet'],
+    }),
+    withdrawEarnings: build.mutation<
+      WalletTransaction,
+      { input: PayoutInput; idempotencyKey: string }
+    >({
+      query: ({ input, idempotencyKey }) => ({
+        url: '/wallet/payouts',
+        method: 'post',
+        data: input,
+        idempotencyKey,
+      }),
+      // After a lost response the form must stay, so that a retry can show the true outcome.
+      invalidatesTags: (_payout, error) => (error?.status === null ? [] : ['Wallet']),
+    }),
   }),
 });
 
-export const { useGetWalletQuery, useListTransactionsInfiniteQuery } = walletApi;
+export const {
+  useCancelTopupMutation,
+  useCreateTopupMutation,
+  useGetTopupQuery,
+  useGetWalletQuery,
+  useListTransactionsInfiniteQuery,
+  useSetPayoutMethodMutation,
+  useWithdrawEarningsMutation,
+} = walletApi;

@@ -48,7 +48,7 @@ const STAGE_DESCRIPTIONS: Record<TopupStage | PayoutStage, TransactionDescriptio
   rejected: { title: 'Withdrawal rejected', icon: CircleAlert, tone: 'danger' },
 };
 
-const METHOD_LABELS = { card: 'Card', paypal: 'PayPal' };
+export const METHOD_LABELS = { card: 'Card', paypal: 'PayPal' };
 
 export function describeTransaction(transaction: WalletTransaction): TransactionDescription {
   const { type, spotCount, topupMethod, failureMessage, listingTitle } = transaction;

@@ -1,7 +1,8 @@
-import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
 import { payouts } from '../../db/schema/payouts.js';
+import { staffActions } from '../../db/schema/staff-actions.js';
 import { wallets, walletTxns, type WalletRow } from '../../db/schema/wallet.js';
 import type { Dependencies } from '../../dependencies.js';
 import { addMilliseconds, MINUTE_MS } from '../../utils/time.js';
@@ -88,6 +89,11 @@ async function eraseDestinations(tx: Transaction, userId: string): Promise<void>
   await tx.update(wallets).set({ payoutEmail: null }).where(eq(wallets.userId, userId));
   await tx.update(payouts).set({ email: null }).where(eq(payouts.userId, userId));
   // A reviewer's reason for a rejection can quote the destination.
+  const payoutIds = tx.select({ id: payouts.id }).from(payouts).where(eq(payouts.userId, userId));
+  await tx
+    .update(staffActions)
+    .set({ reason: null })
+    .where(inArray(staffActions.subjectId, payoutIds));
   await tx
     .update(walletTxns)
     .set({ failureMessage: null })

@@ -1,0 +1,99 @@
+import Clock from 'lucide-react-native/icons/clock';
+import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import type { JSX } from 'react';
+import { useServerTime } from '../../hooks/useServerTime';
+import type { QueuedPayout } from '../../types/api';
+import { formatCents } from '../../utils/money';
+import { formatHandle } from '../../utils/text';
+import { formatDate, formatDuration } from '../../utils/time';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Card,
+  Column,
+  Divider,
+  ListRow,
+  Notice,
+  Row,
+  Text,
+} from '../common';
+
+export type PayoutDecision = 'release' | 'reject';
+
+const KIND_LABELS = { withdrawal: 'First withdrawal', closing: 'Closing payout' };
+
+interface QueuedPayoutCardProps {
+  payout: QueuedPayout;
+  onOpenMember: () => void;
+  onDecide: (decision: PayoutDecision) => void;
+}
+
+export const QueuedPayoutCard = ({
+  payout,
+  onOpenMember,
+  onDecide,
+}: QueuedPayoutCardProps): JSX.Element => {
+  const { member, blockedReason } = payout;
+  return (
+    <Card gap={8}>
+      <PayoutHeading payout={payout} />
+      <Column gap={0}>
+        <Divider />
+        <ListRow
+          leading={<Avatar handle={member.handle} />}
+          title={formatHandle(member.handle)}
+          subtitle={`Joined ${formatDate(member.createdAt)}`}
+          onPress={member.handle === null ? undefined : onOpenMember}
+        />
+        <Divider />
+        <ListRow
+          icon={WalletCards}
+          title={payout.email ?? 'No destination'}
+          subtitle="PayPal email"
+        />
+      </Column>
+      {blockedReason !== null && <Notice tone="accent" message={blockedReason} />}
+      {payout.canReject && (
+        <Row gap={12}>
+          <Button
+            label="Reject"
+            variant="dangerOutlined"
+            isSmall
+            isFlexible
+            requiresConnection
+            onPress={() => onDecide('reject')}
+          />
+          <Button
+            label="Release"
+            isSmall
+            isFlexible
+            requiresConnection
+            isDisabled={!payout.canRelease}
+            onPress={() => onDecide('release')}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+};
+
+const PayoutHeading = ({ payout }: { payout: QueuedPayout }): JSX.Element => {
+  const waitingTime = useServerTime(nowMs => formatDuration(nowMs - Date.parse(payout.createdAt)));
+  return (
+    <Column gap={0}>
+      <Row justify="space-between">
+        <Text variant="overline" color="textSecondary">
+          {KIND_LABELS[payout.kind]}
+        </Text>
+        <Badge icon={Clock} label={`Waiting ${waitingTime}`} />
+      </Row>
+      <Row accessible align="baseline">
+        <Text variant="title1">{formatCents(payout.amountCents)}</Text>
+        <Text variant="label" color="textSecondary">
+          {payout.currency}
+        </Text>
+      </Row>
+    </Column>
+  );
+};

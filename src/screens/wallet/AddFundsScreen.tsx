@@ -1,0 +1,89 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Lock from 'lucide-react-native/icons/lock';
+import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import { useState, type JSX } from 'react';
+import { useForm } from 'react-hook-form';
+import { Notice, RadioGroup, Screen, ScrollContent } from '../../components/common';
+import { StackHeader } from '../../components/navigation/Header';
+import { AmountActionBar } from '../../components/wallet/AmountActionBar';
+import { AmountCard } from '../../components/wallet/AmountCard';
+import { CurrentBalanceRow } from '../../components/wallet/CurrentBalanceRow';
+import { useCurrentUser } from '../../contexts/CurrentUserContext';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import type { StackScreenProps } from '../../navigation/types';
+import { useCreateTopupMutation } from '../../services/walletApi';
+import type { TopupMethod } from '../../types/api';
+import type { Option } from '../../types/option';
+import { formatCents, formatCentsForInput, parseCents } from '../../utils/money';
+import type { WalletParamList } from './params';
+
+const MIN_TOPUP_CENTS = 1_000;
+const MAX_TOPUP_CENTS = 200_000;
+
+const PRESETS = [10, 25, 50, 100].map(dollars => ({
+  label: `$${dollars}`,
+  amountCents: dollars * 100,
+}));
+
+const METHOD_OPTIONS: Option<TopupMethod>[] = [
+  {
+    value: 'card',
+    label: 'Card',
+    description: 'Spotlot never sees your card number',
+    icon: CreditCard,
+  },
+  {
+    value: 'paypal',
+    label: 'PayPal',
+    description: 'Sign in to PayPal to approve',
+    icon: WalletCards,
+  },
+];
+
+export const AddFundsScreen = ({
+  navigation,
+  route,
+}: StackScreenProps<'AddFunds'>): JSX.Element => {
+  const { shortfallCents, previousInput } = route.params ?? {};
+  const { currency } = useCurrentUser();
+  const [createTopup] = useCreateTopupMutation();
+  const { getKey } = useIdempotencyKey();
+  const [method, setMethod] = useState(previousInput?.method ?? 'card');
+  const form = useForm({ defaultValues: { amount: getInitialAmount(route.params) } });
+
+  const submitForm = useFormSubmit(form, async ({ amount }) => {
+    const input = { amount: parseCents(amount) ?? 0, method };
+    const topup = await createTopup({ input, idempotencyKey: getKey(input) }).unwrap();
+    // Replaced, so that leaving the payment returns to the screen that opened this one.
+    navigation.replace('TopupPayment', { topupId: topup.id, shortfallCents });
+  });
+
+  return (
+    <Screen header={<StackHeader title="Add funds" />} offlineMessage="Reconnect to add funds.">
+      <ScrollContent>
+        <CurrentBalanceRow shortfallCents={shortfallCents} />
+        <AmountCard
+          form={form}
+          currency={currency}
+          presets={PRESETS}
+          hint={`From ${formatCents(MIN_TOPUP_CENTS)} to ${formatCents(MAX_TOPUP_CENTS)} at a time.`}
+        />
+        <RadioGroup label="Pay with" options={METHOD_OPTIONS} value={method} onChange={setMethod} />
+        <Notice
+          title="Only earnings can be withdrawn"
+          message="Funds that you add, and refunds of them, stay in your wallet for spots and Buy It Now."
+        />
+      </ScrollContent>
+      <AmountActionBar form={form} verb="Add" icon={Lock} onSubmit={submitForm} />
+    </Screen>
+  );
+};
+
+function getInitialAmount(params: WalletParamList['AddFunds']): string {
+  const amountCents = params?.previousInput?.amount ?? params?.shortfallCents;
+  if (amountCents === undefined) {
+    return '';
+  }
+  return formatCentsForInput(Math.min(Math.max(amountCents, MIN_TOPUP_CENTS), MAX_TOPUP_CENTS));
+}

@@ -1,7 +1,9 @@
+import { sessions } from '../../src/db/schema/accounts.js';
 import { processOrderDeadlines } from '../../src/features/orders/process-deadlines.js';
+import { addMilliseconds, DAY_MS } from '../../src/utils/time.js';
 import { buyItNow, createDrawnListing, createLiveListing } from './listings.js';
-import { clock, dependencies } from './test-server.js';
-import { createUser, getJson } from './users.js';
+import { clock, db, dependencies } from './test-server.js';
+import { createUser, getJson, listNotifications } from './users.js';
 
 export function buildAddress(overrides = {}) {
   return {
@@ -103,9 +105,18 @@ export function decideDispute(reviewer, order, decision: 'dismiss' | 'refund') {
     .send({ reason: 'Checked with the carrier.', orderStatus: order.status });
 }
 
-export function processDeadlinesAt(isoTime: string) {
+/** Also extends every session, since some deadlines lie beyond a session's 30 days. */
+export async function processDeadlinesAt(isoTime: string) {
   clock.setTime(isoTime);
+  await db.update(sessions).set({ expiresAt: addMilliseconds(clock.getCurrentTime(), DAY_MS) });
   return processOrderDeadlines(dependencies);
+}
+
+export async function listNotificationBodies(user, kind: string) {
+  const notifications = await listNotifications(user);
+  return notifications
+    .filter(notification => notification.kind === kind)
+    .map(notification => notification.body);
 }
 
 function buildDestination(order) {

@@ -238,7 +238,8 @@ CREATE TABLE "search_documents" (
 );
 --> statement-breakpoint
 CREATE TABLE "search_words" (
-	"word" text PRIMARY KEY NOT NULL
+	"word" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "entries" (
@@ -387,6 +388,7 @@ CREATE INDEX "idempotency_keys_created_index" ON "idempotency_keys" USING btree 
 CREATE INDEX "rate_limits_expiry_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "search_documents_lexemes_index" ON "search_documents" USING gin ("lexemes") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "search_words_trigram_index" ON "search_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "search_words_expiry_index" ON "search_words" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "entries_user_index" ON "entries" USING btree ("user_id","status","updated_at","listing_id");--> statement-breakpoint
 CREATE INDEX "entries_unseen_result_index" ON "entries" USING btree ("user_id") WHERE "entries"."has_unseen_result";--> statement-breakpoint
 CREATE INDEX "spots_holder_index" ON "spots" USING btree ("listing_id","user_id") WHERE "spots"."held_until" is not null;--> statement-breakpoint

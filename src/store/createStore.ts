@@ -11,6 +11,7 @@ import { createHttpClient } from '../services/httpClient';
 import { connectionSlice } from './connectionSlice';
 import { listingFormSlice } from './listingFormSlice';
 import { offlineCacheSlice } from './offlineCacheSlice';
+import { recentSearchesSlice } from './recentSearchesSlice';
 import { sessionSlice } from './sessionSlice';
 
 /** Raise it, and add a migration, whenever the shape of a persisted slice changes. */
@@ -21,6 +22,7 @@ export interface RootState {
   connection: ReturnType<typeof connectionSlice.reducer>;
   listingForm: ReturnType<typeof listingFormSlice.reducer>;
   offlineCache: ReturnType<typeof offlineCacheSlice.reducer>;
+  recentSearches: ReturnType<typeof recentSearchesSlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;
 }
 
@@ -42,6 +44,7 @@ export function createStore(
     connection: connectionSlice.reducer,
     listingForm: persistSlice(listingFormSlice),
     offlineCache: persistSlice(offlineCacheSlice),
+    recentSearches: persistSlice(recentSearchesSlice),
     session: persistSlice(sessionSlice),
   };
   const store = configureStore({

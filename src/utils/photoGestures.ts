@@ -55,6 +55,7 @@ export function clampZoom({ scale, x, y }: Zoom, aspectRatio: number, viewport: 
 
 /** Returns 1 for the next page, -1 for the previous page and 0 for neither. */
 export function getSwipeStep({ distance, velocity, pageWidth }: Swipe): number {
-  const projectedDistance = distance + velocity * MOMENTUM_SECONDS;
-  return Math.abs(projectedDistance) < pageWidth / 3 ? 0 : -Math.sign(projectedDistance);
+  const direction = Math.sign(distance);
+  const projectedDistance = direction * (distance + velocity * MOMENTUM_SECONDS);
+  return projectedDistance < pageWidth / 3 ? 0 : -direction;
 }

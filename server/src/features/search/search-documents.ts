@@ -13,7 +13,7 @@ export function getScopeLexemes({ currency, category }: SearchScope): string[] {
 
 export async function addSearchDocument(tx: Transaction, listing: ListingRow): Promise<void> {
   const terms = await parseTerms(tx, `${listing.title} ${listing.description}`);
-  // Sorted, so that concurrent approvals insert shared words in one order and cannot deadlock.
+  // Sorted, so that concurrent approvals lock shared words in one order and cannot deadlock.
   const words = [...new Set(terms.flatMap(term => [term.word, ...term.parts]))].sort();
   const lexemes = [...words, ...getScopeLexemes(listing)];
 
@@ -23,8 +23,12 @@ export async function addSearchDocument(tx: Transaction, listing: ListingRow): P
   });
   await tx
     .insert(searchWords)
-    .select(sql`select unnest(${sql.param(words.filter(isSpellable))}::text[])`)
-    .onConflictDoNothing();
+    .select(sql`select unnest(${sql.param(words.filter(isSpellable))}::text[]), ${listing.endsAt}`)
+    .onConflictDoUpdate({
+      target: searchWords.word,
+      set: { expiresAt: sql`excluded.expires_at` },
+      setWhere: sql`${searchWords.expiresAt} < excluded.expires_at`,
+    });
 }
 
 export async function removeSearchDocument(tx: Transaction, listingId: string): Promise<void> {

@@ -31,3 +31,7 @@ export function startSelfExclusion(user, durationDays: number) {
 export function requestTopup(user, amount: number) {
   return user.client.post('/wallet/topups').send({ amount, method: 'card' });
 }
+
+export function deleteAccount(user) {
+  return user.client.delete('/me');
+}

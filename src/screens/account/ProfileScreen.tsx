@@ -1,9 +1,61 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { JSX } from 'react';
-import { ListSkeleton, Screen } from '../../components/common';
+import { AccountMenu } from '../../components/account/AccountMenu';
+import { BreakNotice } from '../../components/account/BreakNotice';
+import { MarketplaceMenu } from '../../components/account/MarketplaceMenu';
+import { ProfileCard } from '../../components/account/ProfileCard';
+import { SignOutRow } from '../../components/account/SignOutRow';
+import { SuspensionNotice } from '../../components/account/SuspensionNotice';
+import { ListGroup, ListRow, Screen, ScrollContent } from '../../components/common';
 import { TabHeader } from '../../components/navigation/Header';
+import { useCurrentUser } from '../../contexts/CurrentUserContext';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import type { TabScreenProps } from '../../navigation/types';
+import { useGetCurrentUserQuery } from '../../services/sessionApi';
+import { useGetWalletQuery } from '../../services/walletApi';
 
-export const ProfileScreen = (): JSX.Element => (
-  <Screen header={<TabHeader title="Profile" />}>
-    <ListSkeleton />
-  </Screen>
-);
+export const ProfileScreen = ({ navigation }: TabScreenProps<'Profile'>): JSX.Element => {
+  const user = useCurrentUser();
+  const userQuery = useGetCurrentUserQuery();
+  const walletQuery = useGetWalletQuery();
+  const refetchProfile = (): Promise<unknown> =>
+    Promise.all([userQuery.refetch(), walletQuery.refetch()]);
+  useRefetchOnReturn(refetchProfile);
+
+  return (
+    <Screen
+      header={<TabHeader title="Profile" />}
+      offlineMessage="Reconnect to change your settings."
+    >
+      <ScrollContent onRefresh={refetchProfile}>
+        <ProfileCard user={user} onEditHandle={() => navigation.navigate('EditHandle')} />
+        {user.suspensionReason !== null && <SuspensionNotice reason={user.suspensionReason} />}
+        {user.selfExcludedUntil !== null && <BreakNotice endsAt={user.selfExcludedUntil} />}
+        {user.isReviewer && user.suspensionReason === null && (
+          <ListGroup>
+            <ListRow
+              icon={ShieldCheck}
+              tone="hero"
+              title="Staff tools"
+              subtitle="Review Queue, payouts, disputes and members"
+              onPress={() => navigation.navigate('StaffHome')}
+            />
+          </ListGroup>
+        )}
+        <MarketplaceMenu user={user} wallet={walletQuery.currentData} />
+        <AccountMenu />
+        <ListGroup>
+          <SignOutRow />
+          <ListRow
+            icon={Trash2}
+            tone="danger"
+            title="Request data deletion"
+            subtitle="Close your account for good"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListGroup>
+      </ScrollContent>
+    </Screen>
+  );
+};

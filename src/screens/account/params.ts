@@ -1,8 +1,11 @@
+import type { HelpArticleName } from '../../constants/helpArticles';
+
 export type AccountParamList = {
   EditHandle: undefined;
   ChangePassword: undefined;
   SpendingLimits: undefined;
+  TopupLimit: { limitCents: number | null };
   DeleteAccount: undefined;
   Help: undefined;
-  HelpArticle: { article: 'selection' | 'refunds' | 'fees' | 'rules' | 'privacy' };
+  HelpArticle: { article: HelpArticleName };
 };

@@ -1,54 +1,68 @@
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { TrustPoints } from '../../components/auth/TrustPoints';
 import {
-  ActionBar,
   Button,
   FormEmailField,
   FormError,
   FormPasswordField,
-  Screen,
-  ScrollContent,
+  Row,
+  TextButton,
 } from '../../components/common';
-import { TabHeader } from '../../components/navigation/Header';
-import { useEnvironment } from '../../contexts/EnvironmentContext';
-import { useAppDispatch } from '../../hooks/useAppStore';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSignInMutation } from '../../services/sessionApi';
-import { sessionStarted } from '../../store/sessionSlice';
+import { useSignIn } from '../../hooks/useSignIn';
+import type { StackScreenProps } from '../../navigation/types';
 
-export const SignInScreen = (): JSX.Element => {
-  const dispatch = useAppDispatch();
-  const { getDeviceDetails } = useEnvironment().deviceServices;
-  const [signIn] = useSignInMutation();
+export const SignInScreen = ({ navigation }: StackScreenProps<'SignIn'>): JSX.Element => {
+  const signIn = useSignIn();
   const form = useForm({ defaultValues: { email: '', password: '' } });
-
-  const submitForm = useFormSubmit(form, async values => {
-    dispatch(sessionStarted(await signIn({ ...values, device: getDeviceDetails() }).unwrap()));
-  });
+  const submitForm = useFormSubmit(form, signIn);
 
   return (
-    <Screen header={<TabHeader title="Welcome back" />} offlineMessage="Reconnect to sign in.">
-      <ScrollContent>
-        <FormEmailField
-          control={form.control}
-          name="email"
-          label="Email"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
+    <AuthLayout
+      title="Sign in to Spotlot"
+      offlineMessage="Reconnect to sign in."
+      mainAction={
+        <>
+          <FormError control={form.control} />
+          <Button label="Sign in" onPress={submitForm} />
+        </>
+      }
+      alternativeAction={
+        <Button
+          label="Create an account"
+          variant="outlined"
+          onPress={() => navigation.navigate('SignUp')}
         />
-        <FormPasswordField
-          control={form.control}
-          name="password"
-          label="Password"
-          returnKeyType="go"
-          onSubmitEditing={() => void submitForm()}
+      }
+    >
+      <FormEmailField
+        control={form.control}
+        name="email"
+        label="Email"
+        placeholder="you@example.com"
+        textContentType="username"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormPasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        placeholder="Your password"
+        returnKeyType="go"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <Row justify="space-between" isWrapping>
+        <TextButton
+          label="Forgot password?"
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
         />
-      </ScrollContent>
-      <ActionBar>
-        <FormError control={form.control} />
-        <Button label="Sign in" onPress={submitForm} />
-      </ActionBar>
-    </Screen>
+        <TextButton label="Help" onPress={() => navigation.navigate('Help')} />
+      </Row>
+      <TrustPoints />
+    </AuthLayout>
   );
 };

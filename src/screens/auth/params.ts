@@ -1,4 +1,7 @@
 export type AuthParamList = {
   SignIn: undefined;
   SignUp: undefined;
+  ForgotPassword: { email: string };
+  ResetCode: { email: string };
+  NewPassword: { email: string; code: string };
 };

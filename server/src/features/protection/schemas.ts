@@ -13,7 +13,12 @@ export const topupLimitInputSchema = z
   .meta({ id: 'TopupLimitInput' });
 
 export const selfExclusionInputSchema = z
-  .object({ durationDays: z.literal([1, 7, 30, 180], 'Choose 1, 7, 30 or 180 days.') })
+  .object({
+    durationDays: z.union(
+      [z.literal(1), z.literal(7), z.literal(30), z.literal(180)],
+      'Choose 1, 7, 30 or 180 days.',
+    ),
+  })
   .meta({ id: 'SelfExclusionInput' });
 
 const pendingLimitSchema = z

@@ -1,0 +1,54 @@
+import dayjs from 'dayjs';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { JSX } from 'react';
+import { radii } from '../../config/theme';
+import { createStylesHook } from '../../hooks/useColors';
+import type { User } from '../../types/api';
+import { formatHandle } from '../../utils/text';
+import { Avatar, Column, Divider, HeroCard, IconButton, Row, StatisticRow, Text } from '../common';
+
+interface ProfileCardProps {
+  user: User;
+  onEditHandle: () => void;
+}
+
+export const ProfileCard = ({ user, onEditHandle }: ProfileCardProps): JSX.Element => {
+  const styles = useStyles();
+  return (
+    <HeroCard gap={16}>
+      <Row gap={12}>
+        <Column style={styles.avatarRing}>
+          <Avatar handle={user.handle} isLarge />
+        </Column>
+        <Column gap={2} isFlexible>
+          <Text variant="title3" color="onHero">
+            {formatHandle(user.handle)}
+          </Text>
+          <Text variant="caption" color="onHeroSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </Text>
+        </Column>
+        <IconButton
+          icon={Pencil}
+          label="Edit handle"
+          tone="onHero"
+          size={36}
+          onPress={onEditHandle}
+        />
+      </Row>
+      <Divider color="heroDivider" />
+      <StatisticRow
+        isOnHero
+        statistics={[
+          { label: 'Rating', value: user.ratingCount === 0 ? 'New' : user.ratingAvg.toFixed(1) },
+          { label: 'Currency', value: user.currency },
+          { label: 'Joined', value: dayjs(user.createdAt).format('MMM YYYY') },
+        ]}
+      />
+    </HeroCard>
+  );
+};
+
+const useStyles = createStylesHook(colors => ({
+  avatarRing: { borderRadius: radii.full, borderWidth: 2, borderColor: colors.accent },
+}));

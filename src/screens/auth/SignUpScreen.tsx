@@ -1,0 +1,75 @@
+import type { JSX } from 'react';
+import { useForm } from 'react-hook-form';
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { BirthDateField } from '../../components/auth/BirthDateField';
+import { CountryField } from '../../components/auth/CountryField';
+import { LegalLinks } from '../../components/auth/LegalLinks';
+import { NewPasswordField } from '../../components/auth/NewPasswordField';
+import { Button, FormEmailField, FormError, Row, Text, TextButton } from '../../components/common';
+import { useEnvironment } from '../../contexts/EnvironmentContext';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import type { StackScreenProps } from '../../navigation/types';
+import { useSignUpMutation } from '../../services/sessionApi';
+import { sessionStarted } from '../../store/sessionSlice';
+import type { SignUpInput } from '../../types/api';
+import { parseBirthDate } from '../../utils/birthDate';
+
+export const SignUpScreen = ({ navigation }: StackScreenProps<'SignUp'>): JSX.Element => {
+  const dispatch = useAppDispatch();
+  const { getDeviceDetails } = useEnvironment().deviceServices;
+  const [signUp] = useSignUpMutation();
+  const form = useForm<SignUpInput>({
+    defaultValues: { email: '', password: '', dob: '', country: '' },
+  });
+  const { errors } = form.formState;
+
+  const submitForm = useFormSubmit(form, async values => {
+    const dob = parseBirthDate(values.dob) ?? values.dob;
+    const session = await signUp({ ...values, dob, device: getDeviceDetails() }).unwrap();
+    dispatch(sessionStarted(session));
+  });
+
+  return (
+    <AuthLayout
+      title="Create your account"
+      offlineMessage="Reconnect to create your account."
+      // The country options take no focus, so nothing else scrolls their error into view.
+      shouldScrollToEnd={errors.country !== undefined && Object.keys(errors).length === 1}
+      mainAction={
+        <>
+          <FormError control={form.control} />
+          <Button label="Create account" onPress={submitForm} />
+        </>
+      }
+      alternativeAction={
+        <Row gap={4} justify="center" isWrapping>
+          <Text color="textSecondary">Already a member?</Text>
+          <TextButton label="Sign in" onPress={() => navigation.popTo('SignIn')} />
+        </Row>
+      }
+    >
+      <FormEmailField
+        control={form.control}
+        name="email"
+        label="Email"
+        placeholder="you@example.com"
+        textContentType="username"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('dob')}
+      />
+      <BirthDateField control={form.control} />
+      <CountryField control={form.control} />
+      <LegalLinks />
+    </AuthLayout>
+  );
+};

@@ -1,0 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+export interface HelpSection {
+  heading: string;
+  text?: string;
+  /** A bulleted list, shown after `text`. */
+  points?: string[];
+}
+
+export interface HelpArticle {
+  title: string;
+  summary: string;
+  icon: LucideIcon;
+  /** The article's main point, in one sentence. */
+  headline: string;
+  sections: HelpSection[];
+}

@@ -1,9 +1,9 @@
 import path from 'node:path';
-import { pino } from 'pino';
 import { createDatabase } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { draws } from '../src/db/schema/draws.js';
 import type { Dependencies } from '../src/dependencies.js';
+import { createLogger } from '../src/logger.js';
 import { getDatabaseUrl } from './postgres.js';
 import { createDevelopmentConfig, developmentSettings, getDataDirectory } from './settings.js';
 import { AdjustableClock } from './stand-ins/adjustable-clock.js';
@@ -29,7 +29,7 @@ export async function createDevelopmentDependencies(
     ...process.env,
     MEDIA_DIRECTORY: path.join(dataDirectory, 'media'),
   });
-  const logger = pino({ level: developmentSettings.LOG_LEVEL });
+  const logger = createLogger(developmentSettings.LOG_LEVEL);
   const db = createDatabase(getDatabaseUrl(databaseName), logger);
   await migrateDatabase(db);
 

@@ -33,6 +33,10 @@ export const offlineCacheSlice = createSlice({
       .addMatcher(isPersistedResponse, (state, { payload, meta }) => {
         const { queryCacheKey: cacheKey, endpointName, originalArgs: arg } = meta.arg;
         const json = JSON.stringify(keepFirstPage(payload));
+        if (state.entries.some(entry => entry.cacheKey === cacheKey && entry.json === json)) {
+          // Any change is written to storage, which an unchanged poll must not cause.
+          return;
+        }
         const otherEntries = state.entries.filter(entry => entry.cacheKey !== cacheKey);
         state.entries = limitSize([{ cacheKey, endpointName, arg, json }, ...otherEntries]);
       }),

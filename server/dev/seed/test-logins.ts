@@ -1,14 +1,21 @@
+import { SAMPLE_MEMBERS, type Handle } from './sample-members.js';
+
 export const TEST_PASSWORD = 'spotlot-test';
 
-export const TEST_LOGINS = {
-  buyer: { email: 'buyer@spotlot.example', description: 'buyer in the US' },
-  seller: { email: 'seller@spotlot.example', description: 'seller in the US' },
-  reviewer: { email: 'reviewer@spotlot.example', description: 'reviewer' },
-};
+const TEST_LOGINS: [Handle, string][] = [
+  ['courtside', 'buyer in the US, with funds, spots and orders'],
+  ['cardvault', 'seller in the US, with earnings and orders to ship'],
+  ['blueline', 'buyer in Canada'],
+  ['spotlot_staff', 'reviewer'],
+];
+
+export function getEmail(handle: Handle): string {
+  return `${SAMPLE_MEMBERS[handle].login ?? handle}@spotlot.example`;
+}
 
 export function formatTestLogins(): string {
-  const lines = Object.values(TEST_LOGINS).map(
-    ({ email, description }) => `  ${email.padEnd(28)}${description}`,
+  const lines = TEST_LOGINS.map(
+    ([handle, description]) => `  ${getEmail(handle).padEnd(28)}${description}`,
   );
   return [`Test logins (password ${TEST_PASSWORD}):`, ...lines].join('\n');
 }

@@ -13,6 +13,8 @@ export class LocalRandomSource implements RandomSource {
   readonly resultsByTicketId = new Map<string, SignedResult>();
   lastSerialNumber = 0;
   isFailing = false;
+  /** Replaces the random number, for repeatable sample data and tests. */
+  nextValue: number | null = null;
 
   constructor(
     private readonly privateKey: KeyObject,
@@ -59,7 +61,7 @@ export class LocalRandomSource implements RandomSource {
       max,
       replacement: false,
       pregeneratedRandomization: null,
-      data: [randomInt(1, max + 1)],
+      data: [this.nextValue ?? randomInt(1, max + 1)],
       userData,
       ticketData: { ticketId },
       completionTime: this.clock.getCurrentTime().toISOString(),

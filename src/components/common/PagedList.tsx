@@ -1,4 +1,4 @@
-import { useMemo, type JSX, type ReactNode } from 'react';
+import { useMemo, type JSX, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, FlatList, type FlatListProps } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { useContentStyle } from '../../hooks/useContentStyle';
@@ -15,6 +15,7 @@ export interface PagedQueryState<Item> extends QueryState<{ pages: Page<Item>[] 
 }
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  ref?: Ref<FlatList<Item>>;
   query: PagedQueryState<Item>;
   emptyState: JSX.Element;
   skeleton?: ReactNode;

@@ -1,8 +1,11 @@
-import { Fragment, type JSX } from 'react';
-import { StyleSheet } from 'react-native';
-import { Divider } from './Divider';
-import { Column, Row } from './Layout';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../hooks/useColors';
+import { Column } from './Layout';
 import { Text } from './Text';
+
+const COLUMN_GAP = 12;
+const DIVIDER_WIDTH = 1;
 
 interface StatisticRowProps {
   statistics: { label: string; value: string }[];
@@ -10,29 +13,40 @@ interface StatisticRowProps {
   isOnHero?: boolean;
 }
 
-/** Two or three labelled figures side by side. */
-export const StatisticRow = ({ statistics, align, isOnHero }: StatisticRowProps): JSX.Element => (
-  <Row gap={12} align="stretch">
-    {statistics.map(({ label, value }, index) => (
-      <Fragment key={label}>
-        {index > 0 && <Divider color={isOnHero ? 'heroDivider' : 'border'} />}
-        <Column accessible gap={2} justify="space-between" style={styles.statistic}>
-          <Text
-            variant="caption"
-            color={isOnHero ? 'onHeroSecondary' : 'textSecondary'}
-            align={align}
-          >
-            {label}
-          </Text>
-          <Text variant="title3" color={isOnHero ? 'onHero' : 'text'} align={align}>
-            {value}
-          </Text>
-        </Column>
-      </Fragment>
-    ))}
-  </Row>
-);
+/** Two or three labelled figures side by side. A figure that does not fit moves to the next line. */
+export const StatisticRow = ({ statistics, align, isOnHero }: StatisticRowProps): JSX.Element => {
+  const borderColor = useColors()[isOnHero ? 'heroDivider' : 'border'];
+  return (
+    <View style={styles.frame}>
+      <View style={styles.row}>
+        {statistics.map(({ label, value }) => (
+          <Column key={label} accessible gap={2} style={[styles.statistic, { borderColor }]}>
+            <Text
+              variant="caption"
+              color={isOnHero ? 'onHeroSecondary' : 'textSecondary'}
+              align={align}
+            >
+              {label}
+            </Text>
+            <Text variant="title3" color={isOnHero ? 'onHero' : 'text'} align={align}>
+              {value}
+            </Text>
+          </Column>
+        ))}
+      </View>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  statistic: { flexGrow: 1, flexShrink: 1 },
+  frame: { overflow: 'hidden' },
+  // The negative margin moves the first divider of each line out of the frame.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: COLUMN_GAP,
+    rowGap: 8,
+    marginLeft: -(COLUMN_GAP + DIVIDER_WIDTH),
+  },
+  statistic: { flexGrow: 1, paddingLeft: COLUMN_GAP, borderLeftWidth: DIVIDER_WIDTH },
 });

@@ -74,3 +74,21 @@ test('a spot sold after its hold expired in Checkout costs nothing', async ({
   await expect(getText(page, 'Some spots were taken')).toBeVisible();
   expect(await getBalanceCents(marketplace, buyer)).toBe(1_000);
 });
+
+test('Add funds returns to a Checkout that can be paid', async ({
+  page,
+  marketplace,
+  launchAs,
+}) => {
+  const listing = await marketplace.createLiveListing();
+  await launchAs(await marketplace.createMember());
+  await openCheckout(page, listing, [2, 5, 9]);
+
+  await getControl(page, 'Add funds').click();
+  await getControl(page, 'Add $15.00').click();
+  await page.frameLocator('iframe').getByRole('button', { name: /^Pay/ }).click();
+  await getControl(page, 'Back to your purchase').click();
+  await getControl(page, 'Confirm and pay $15.00').click();
+
+  await expect(getText(page, 'You own 3')).toBeVisible();
+});

@@ -15,6 +15,8 @@ const LISTING_ROUTE = 'GET /listings/listing-1';
 const GRID_ROUTE = 'GET /listings/listing-1/spots';
 const CERTIFICATE_ROUTE = 'GET /listings/listing-1/certificate';
 const PURCHASE_ROUTE = 'POST /listings/listing-1/purchase';
+const VERIFICATION_PAGE_URL =
+  'data:text/html,<body style="margin:16px;background:white;font-family:sans-serif"><h2>Signature is valid</h2>';
 const SPOTS_TAKEN = { httpStatus: 409, code: 'spots_taken', message: 'Some spots were taken' };
 
 const params = { listingId: 'listing-1' };
@@ -50,6 +52,12 @@ const won = {
   winnerHandle: 'sam_k',
   orderId: 'order-1',
   photoUrls: ['/media/rookie-card-detail.jpg'],
+};
+const deletedSeller = {
+  photoUrls: [],
+  thumbnailUrl: null,
+  description: '',
+  seller: { ...buildListing().seller, handle: null },
 };
 const extremeWin = { ...extremes, ...won, soldCount: 1_000, winnerSpot: 1_000 };
 const sampleGrid = {
@@ -108,6 +116,7 @@ export const screens: ScreenDefinition[] = [
       filled: { responses: mockListing({}, buildFilledListing) },
       drawn: { responses: mockListing({}, buildDrawnListing) },
       won: { responses: mockListing(won, buildDrawnListing) },
+      'deleted-seller': { responses: mockListing(deletedSeller, buildDrawnListing) },
       'ended-unfilled': { responses: mockListing({ ...refunded, state: 'ended_unfilled' }) },
       'sold-bin': { responses: mockListing({ ...refunded, state: 'sold_bin' }) },
       cancelled: {
@@ -181,6 +190,7 @@ export const screens: ScreenDefinition[] = [
     states: {
       pending: { responses: mockListing({}, buildFilledListing) },
       lost: { responses: mockListing({}, buildDrawnListing) },
+      'deleted-seller': { responses: mockListing(deletedSeller, buildDrawnListing) },
       'without-entry': { responses: mockListing(withoutEntry, buildDrawnListing) },
       cancelled: { responses: mockListing({ ...refunded, state: 'cancelled' }) },
       extremes: { responses: mockListing(extremeWin, buildDrawnListing) },
@@ -209,8 +219,12 @@ export const screens: ScreenDefinition[] = [
     route: 'CertificateVerification',
     params,
     responses: {
-      [CERTIFICATE_ROUTE]: buildCertificate(),
-      'GET /verification': { authenticity: true },
+      [CERTIFICATE_ROUTE]: buildCertificate({ verificationUrl: VERIFICATION_PAGE_URL }),
+    },
+    states: {
+      'page-failed': {
+        responses: { [CERTIFICATE_ROUTE]: buildCertificate({ verificationUrl: 'about:invalid' }) },
+      },
     },
   },
 ];

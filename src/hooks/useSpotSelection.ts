@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useSnackbar } from '../contexts/SnackbarContext';
 import { toApiError } from '../services/apiError';
 import {
+  spotsApi,
   useHoldSpotsMutation,
   useReleaseAllHoldsMutation,
   useReleaseHoldMutation,
@@ -21,8 +22,11 @@ export interface SpotSelection {
 }
 
 /** The server's grid with the member's unanswered taps applied on top. A refusal shows a snackbar. */
-export function useSpotSelection(listing: Listing, grid: SpotGrid): SpotSelection {
+export function useSpotSelection(listing: Listing, initialGrid: SpotGrid): SpotSelection {
   const { id: listingId, spotCount } = listing;
+  // Read from the store, whose notifications are batched: a grid passed down as a prop would lag a
+  // frame behind `pendingChanges`, and a confirmed pick would flicker.
+  const { data: grid = initialGrid } = spotsApi.endpoints.getSpotGrid.useQueryState(listingId);
   const showSnackbar = useSnackbar();
   const [holdSpots] = useHoldSpotsMutation();
   const [releaseHold] = useReleaseHoldMutation();

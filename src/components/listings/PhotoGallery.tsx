@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useState, type JSX } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
-import { Badge, Photo, Touchable } from '../common';
+import { Badge, HeroSurface, IconCircle, Photo, Text, Touchable } from '../common';
 
 const DEFAULT_HEIGHT = 280;
 
@@ -29,7 +29,14 @@ export const PhotoGallery = ({
   const width = measuredWidth || windowWidth;
 
   if (photoUrls.length === 0) {
-    return <Photo url={null} label="No photos yet" style={{ height }} />;
+    return (
+      <HeroSurface gap={8} align="center" justify="center" style={{ height }}>
+        <IconCircle icon={Images} tone="onHero" size={56} />
+        <Text variant="label" color="onHeroSecondary">
+          No photos
+        </Text>
+      </HeroSurface>
+    );
   }
   return (
     <View onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>

@@ -6,7 +6,6 @@ import { useBuyItNowMutation } from '../../../services/purchasesApi';
 import { useGetWalletQuery } from '../../../services/walletApi';
 import type { Listing } from '../../../types/api';
 import { formatCents } from '../../../utils/money';
-import { formatCount } from '../../../utils/text';
 import { RemainingBalanceRow } from '../../checkout/RemainingBalanceRow';
 import { Column, ConfirmDialog, DetailRow, Divider, type ConfirmDialogProps } from '../../common';
 
@@ -54,7 +53,7 @@ export const BuyItNowDialog = ({ listing, ...dialogProps }: BuyItNowDialogProps)
           <DetailRow label="Buy It Now price" value={formatCents(binPriceCents)} />
           {paidCents > 0 && (
             <DetailRow
-              label={`Refund of your ${formatCount(listing.ownedSpotCount, 'spot')}`}
+              label="Refund of your spots"
               value={formatCents(paidCents)}
               valueColor="success"
             />

@@ -14,6 +14,7 @@ import type { ListingSectionProps } from './types';
 import { WithdrawToEditDialog } from './WithdrawToEditDialog';
 
 export const ListingActionBar = ({ listing, phase }: ListingSectionProps): JSX.Element => {
+  const navigation = useNavigation();
   const [openDialog, setOpenDialog] = useState<'buyItNow' | 'withdraw' | null>(null);
   const mainAction = useMainAction({ listing, phase }, () => setOpenDialog('withdraw'));
   const closeDialog = (): void => setOpenDialog(null);
@@ -30,7 +31,15 @@ export const ListingActionBar = ({ listing, phase }: ListingSectionProps): JSX.E
               variant="outlined"
               requiresConnection
               onPress={() => setOpenDialog('buyItNow')}
-              style={styles.buyItNowButton}
+              style={styles.secondaryButton}
+            />
+          )}
+          {phase === 'drawn' && listing.orderId !== null && (
+            <Button
+              label="View result"
+              variant="outlined"
+              onPress={() => navigation.navigate('DrawResult', { listingId: listing.id })}
+              style={styles.secondaryButton}
             />
           )}
           <Button isFlexible {...mainAction} />
@@ -94,5 +103,5 @@ function useMainAction(
 }
 
 const styles = StyleSheet.create({
-  buyItNowButton: { minWidth: '39%', maxWidth: '52%' },
+  secondaryButton: { minWidth: '39%', maxWidth: '52%' },
 });

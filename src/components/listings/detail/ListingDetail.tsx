@@ -67,7 +67,7 @@ export const ListingDetail = ({
               Description
             </Text>
             <Text selectable color="textSecondary">
-              {listing.description || 'The seller added no description.'}
+              {listing.description || 'No description.'}
             </Text>
           </Column>
         </Column>

@@ -33,14 +33,15 @@ const SaleProgress = ({ listing }: { listing: Listing }): JSX.Element => (
       <Text variant="label">
         {formatInteger(listing.soldCount)} of {formatCount(listing.spotCount, 'spot')} sold
       </Text>
-      {listing.ownedSpotCount > 0 && !listing.isRefunded ? (
+      {listing.ownedSpotCount > 0 && !listing.isRefunded && (
         <Row gap={4}>
           <Icon icon={Star} size={13} color="accentText" isFilled />
           <Text variant="label" color="accentText">
             You own {formatInteger(listing.ownedSpotCount)}
           </Text>
         </Row>
-      ) : (
+      )}
+      {listing.ownedSpotCount === 0 && listing.closedAt === null && (
         <Text variant="caption" color="textSecondary">
           {formatOdds(1, listing.spotCount)} each
         </Text>

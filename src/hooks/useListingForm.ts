@@ -7,6 +7,14 @@ import { selectListingForm, stepOpened, valuesChanged } from '../store/listingFo
 import type { ListingFieldErrors, ListingFormValues } from '../types/listingForm';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
+type FieldName = keyof ListingFormValues;
+
+/** The fields whose errors a change to another field can resolve. */
+const DEPENDENT_FIELDS: Partial<Record<FieldName, FieldName[]>> = {
+  totalPriceCents: ['spotCount', 'binPriceCents'],
+  durationDays: ['eventStartsAt'],
+};
+
 export interface ListingForm {
   form: UseFormReturn<ListingFormValues>;
   /** The error of the photos, or a refusal that belongs to no field. */
@@ -20,14 +28,14 @@ export interface ListingForm {
 /** Binds the listing form's fields to the stored form, and places each error on its step. */
 export function useListingForm(): ListingForm {
   const dispatch = useAppDispatch();
-  const { values, photos } = useAppSelector(selectListingForm);
+  const { values, photos, step: currentStep } = useAppSelector(selectListingForm);
   const form = useForm({ defaultValues: values });
   const [errorMessage, setErrorMessage] = useState<string>();
 
   useEffect(() => {
     const subscription = form.watch((_values, { name }) => {
       if (name) {
-        form.clearErrors(name);
+        form.clearErrors([name, ...(DEPENDENT_FIELDS[name] ?? [])]);
         dispatch(valuesChanged({ ...form.getValues() }));
       }
     });
@@ -46,23 +54,30 @@ export function useListingForm(): ListingForm {
   );
 
   const showFieldErrors: ListingForm['showFieldErrors'] = (fieldErrors, steps = LISTING_STEPS) => {
-    const invalidStep = steps.find(step =>
-      STEP_DETAILS[step].fieldNames.some(name => fieldErrors[name]),
-    );
+    const listInvalidFields = (step: ListingStep): (keyof ListingFieldErrors)[] =>
+      STEP_DETAILS[step].fieldNames.filter(name => fieldErrors[name]);
+    const invalidStep = steps.find(step => listInvalidFields(step).length > 0);
     form.clearErrors();
     setErrorMessage(undefined);
     if (!invalidStep) {
       return false;
     }
-    openStep(invalidStep);
-    for (const name of steps.flatMap(step => STEP_DETAILS[step].fieldNames)) {
+    if (invalidStep !== currentStep) {
+      openStep(invalidStep);
+    }
+    steps.flatMap(listInvalidFields).forEach((name, index) => {
       const message = fieldErrors[name];
       if (name === 'photoUrls') {
         setErrorMessage(message);
-      } else if (message) {
-        form.setError(name, { message });
+      } else {
+        // Focus scrolls the field into view. The fields of another step are not mounted yet.
+        form.setError(
+          name,
+          { message },
+          { shouldFocus: index === 0 && invalidStep === currentStep },
+        );
       }
-    }
+    });
     return true;
   };
 

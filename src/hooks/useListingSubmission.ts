@@ -1,6 +1,12 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useSnackbar } from '../contexts/SnackbarContext';
+import { toApiError } from '../services/apiError';
 import { useSubmitListingMutation } from '../services/sellingApi';
 import { formCleared } from '../store/listingFormSlice';
 import type { FormPhotoWithUpload } from '../types/listingForm';
@@ -20,47 +26,83 @@ export function useListingSubmission(
   { form, showFieldErrors, showServerError }: ListingForm,
   photos: FormPhotoWithUpload[],
 ): ListingSubmission {
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const saveDraft = useSaveDraft();
   const [submitListing] = useSubmitListingMutation();
+  const { isSaving, saveAndLeave } = useSaveAndLeave();
+
+  const showFormErrors = (): boolean =>
+    showFieldErrors({
+      ...validateListingForm(form.getValues()),
+      photoUrls: findUploadError(photos),
+    });
+
+  const saveAsDraft = async (): Promise<void> => {
+    if (showFormErrors()) {
+      showSnackbar('Kept on this phone. Complete it to add it to My Listings.');
+      return;
+    }
+    await saveAndLeave(async () => {
+      await saveDraft(toListingInput(form.getValues(), photos));
+      showSnackbar('Draft saved to My Listings.');
+      return StackActions.popTo('Tabs', { screen: 'Activity', params: { section: 'listings' } });
+    }).catch(showServerError);
+  };
+
+  const submitForReview = async (): Promise<void> => {
+    if (showFormErrors()) {
+      return;
+    }
+    await saveAndLeave(async () => {
+      const listingId = await saveDraft(toListingInput(form.getValues(), photos));
+      await submitListing(listingId).unwrap().catch(ignoreRepeatedSubmission);
+      return StackActions.replace('ListingSubmitted', { listingId });
+    }).catch(showServerError);
+  };
+
+  return { isSaving, saveAsDraft, submitForReview };
+}
+
+interface SaveAndLeave {
+  isSaving: boolean;
+  /** Runs one `saveForm` at a time, then clears the form and dispatches the returned action. */
+  saveAndLeave: (saveForm: () => Promise<NavigationAction>) => Promise<void>;
+}
+
+function useSaveAndLeave(): SaveAndLeave {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const [isSaving, setIsSaving] = useState(false);
   // A ref as well as state, because a second tap can arrive before the next render.
   const isSavingRef = useRef(false);
 
-  const saveForm = async (onSaved: (listingId: string) => unknown): Promise<void> => {
-    const values = form.getValues();
-    const fieldErrors = { ...validateListingForm(values), photoUrls: findUploadError(photos) };
-    if (isSavingRef.current || showFieldErrors(fieldErrors)) {
-      return;
+  // If the member left now and opened another form, the late response would clear that one.
+  usePreventRemove(isSaving, ({ data }) => {
+    if (!isSavingRef.current) {
+      navigation.dispatch(data.action);
     }
-    isSavingRef.current = true;
-    setIsSaving(true);
-    try {
-      await onSaved(await saveDraft(toListingInput(values, photos)));
-      dispatch(formCleared());
-    } catch (error) {
-      showServerError(error);
-    } finally {
-      isSavingRef.current = false;
-      setIsSaving(false);
-    }
+  });
+
+  const updateIsSaving = (value: boolean): void => {
+    isSavingRef.current = value;
+    setIsSaving(value);
   };
 
-  return {
-    isSaving,
-    saveAsDraft: () =>
-      saveForm(() => {
-        showSnackbar('Draft saved to My Listings.');
-        navigation.dispatch(
-          StackActions.popTo('Tabs', { screen: 'Activity', params: { section: 'listings' } }),
-        );
-      }),
-    submitForReview: () =>
-      saveForm(async listingId => {
-        await submitListing(listingId).unwrap();
-        navigation.dispatch(StackActions.replace('ListingSubmitted', { listingId }));
-      }),
+  const saveAndLeave: SaveAndLeave['saveAndLeave'] = async saveForm => {
+    if (isSavingRef.current) {
+      return;
+    }
+    updateIsSaving(true);
+    navigation.dispatch(await saveForm().finally(() => updateIsSaving(false)));
+    dispatch(formCleared());
   };
+
+  return { isSaving, saveAndLeave };
+}
+
+/** An earlier attempt succeeded, but its response was lost. */
+function ignoreRepeatedSubmission(error: unknown): void {
+  if (toApiError(error).code !== 'already_submitted') {
+    throw error;
+  }
 }

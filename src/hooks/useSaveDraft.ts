@@ -5,14 +5,19 @@ import {
   useUpdateDraftMutation,
   type DraftCreation,
 } from '../services/sellingApi';
-import { creationSettled, creationStarted, selectListingForm } from '../store/listingFormSlice';
+import {
+  creationRefused,
+  creationStarted,
+  draftSaved,
+  selectListingForm,
+} from '../store/listingFormSlice';
 import type { ListingInput } from '../types/api';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 /** Returns the function that saves the form to its one server draft and resolves to the draft's id. */
 export function useSaveDraft(): (input: ListingInput) => Promise<string> {
   const dispatch = useAppDispatch();
-  const { listingId, pendingCreation } = useAppSelector(selectListingForm);
+  const { listingId, savedInput, pendingCreation } = useAppSelector(selectListingForm);
   const [createDraft] = useCreateDraftMutation();
   const [updateDraft] = useUpdateDraftMutation();
 
@@ -20,11 +25,11 @@ export function useSaveDraft(): (input: ListingInput) => Promise<string> {
     dispatch(creationStarted(creation));
     try {
       const { id } = await createDraft(creation).unwrap();
-      dispatch(creationSettled({ listingId: id }));
+      dispatch(draftSaved({ listingId: id, input: creation.input }));
       return id;
     } catch (error) {
       if (isRefusal(error)) {
-        dispatch(creationSettled({ listingId: null }));
+        dispatch(creationRefused());
       }
       throw error;
     }
@@ -42,13 +47,27 @@ export function useSaveDraft(): (input: ListingInput) => Promise<string> {
     }
   };
 
+  /** Resolves to false when the draft no longer exists, as after a deletion on another phone. */
+  const sendUpdate = async (draftId: string, input: ListingInput): Promise<boolean> => {
+    try {
+      await updateDraft({ listingId: draftId, input }).unwrap();
+      dispatch(draftSaved({ listingId: draftId, input }));
+      return true;
+    } catch (error) {
+      if (toApiError(error).status === 404) {
+        return false;
+      }
+      throw error;
+    }
+  };
+
   return async input => {
     const draftId = await findDraftId();
-    if (draftId === null) {
-      return sendCreation({ input, idempotencyKey: nanoid() });
+    const isAlreadySaved = JSON.stringify(input) === JSON.stringify(savedInput);
+    if (draftId !== null && (isAlreadySaved || (await sendUpdate(draftId, input)))) {
+      return draftId;
     }
-    await updateDraft({ listingId: draftId, input }).unwrap();
-    return draftId;
+    return sendCreation({ input, idempotencyKey: nanoid() });
   };
 }
 

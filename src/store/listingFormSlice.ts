@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ListingStep } from '../constants/listingForm';
 import { sellingApi, type DraftCreation } from '../services/sellingApi';
-import type { Listing } from '../types/api';
+import type { Listing, ListingInput } from '../types/api';
 import type { FormPhoto, ListingFormValues } from '../types/listingForm';
 import { EMPTY_FORM_VALUES, toFormValues } from '../utils/listingForm';
 import { sessionEnded } from './sessionSlice';
@@ -13,8 +13,12 @@ export interface ListingFormState {
   hasChanges: boolean;
   /** The form was opened to edit an existing listing. */
   isEditing: boolean;
+  /** Why a reviewer rejected the listing that is being edited. */
+  rejectReason: string | null;
   /** The server's draft that the form saves to, once there is one. */
   listingId: string | null;
+  /** What this form last saved to that draft. */
+  savedInput: ListingInput | null;
   /** A request to create the draft whose outcome is not known yet. */
   pendingCreation: DraftCreation | null;
 }
@@ -25,7 +29,9 @@ const initialState: ListingFormState = {
   photos: [],
   hasChanges: false,
   isEditing: false,
+  rejectReason: null,
   listingId: null,
+  savedInput: null,
   pendingCreation: null,
 };
 
@@ -46,6 +52,7 @@ export const listingFormSlice = createSlice({
           localFile: null,
         })),
         isEditing,
+        rejectReason: isEditing ? listing.rejectReason : null,
         listingId: isEditing ? listing.id : null,
       };
     },
@@ -79,15 +86,22 @@ export const listingFormSlice = createSlice({
       state.pendingCreation = payload;
       state.hasChanges = true;
     },
-    /** `listingId` is null when the server refused the draft. */
-    creationSettled(state, { payload }: PayloadAction<{ listingId: string | null }>) {
+    creationRefused(state) {
+      state.pendingCreation = null;
+    },
+    draftSaved(state, { payload }: PayloadAction<{ listingId: string; input: ListingInput }>) {
       state.listingId = payload.listingId;
+      state.savedInput = payload.input;
       state.pendingCreation = null;
     },
   },
   extraReducers: builder =>
     builder
       .addCase(sessionEnded, () => initialState)
+      .addMatcher(sellingApi.endpoints.updateDraft.matchPending, state => {
+        // If the response is lost, the draft's content is unknown.
+        state.savedInput = null;
+      })
       .addMatcher(sellingApi.endpoints.deleteDraft.matchFulfilled, (state, { meta }) =>
         meta.arg.originalArgs === state.listingId ? initialState : state,
       ),
@@ -108,6 +122,7 @@ export const {
   photoMoved,
   photoRemoved,
   creationStarted,
-  creationSettled,
+  creationRefused,
+  draftSaved,
 } = listingFormSlice.actions;
 export const { selectListingForm, selectFormStep, selectFormPhotos } = listingFormSlice.selectors;

@@ -16,6 +16,7 @@ import {
   ActionBar,
   Button,
   ErrorNotice,
+  Notice,
   Row,
   Screen,
   ScrollContent,
@@ -32,13 +33,14 @@ import { SummaryStep } from './SummaryStep';
 
 /** The four steps of Create Listing, over the stored form. */
 export const ListingEditor = ({ onStartOver }: { onStartOver: () => void }): JSX.Element => {
-  const { values, hasChanges } = useAppSelector(selectListingForm);
+  const { values, hasChanges, rejectReason } = useAppSelector(selectListingForm);
   const listingForm = useListingForm();
   const uploads = usePhotoUploads();
   const steps = useListingSteps(listingForm);
   const submission = useListingSubmission(listingForm, uploads.photos);
   const { form, errorMessage, openStep } = listingForm;
   const { step } = steps;
+  const hasFieldErrors = STEP_DETAILS[step].fieldNames.some(name => name in form.formState.errors);
   const [resumedStep] = useState(hasChanges ? step : null);
 
   return (
@@ -49,6 +51,9 @@ export const ListingEditor = ({ onStartOver }: { onStartOver: () => void }): JSX
       {/* The key starts each step at the top. */}
       <ScrollContent key={step}>
         {step === resumedStep && <ResumedFormNotice onStartOver={onStartOver} />}
+        {rejectReason !== null && (
+          <Notice tone="accent" title="What to change" message={rejectReason} />
+        )}
         <StepHeading step={step} />
         {step === 'photos' && <PhotosStep {...uploads} />}
         {step === 'details' && <DetailsStep form={form} values={values} />}
@@ -59,6 +64,11 @@ export const ListingEditor = ({ onStartOver }: { onStartOver: () => void }): JSX
       </ScrollContent>
       <ActionBar>
         <ErrorNotice message={errorMessage} />
+        {hasFieldErrors && (
+          <Text variant="caption" color="danger" align="center">
+            Check the highlighted fields.
+          </Text>
+        )}
         <StepButtons steps={steps} submission={submission} />
       </ActionBar>
     </Screen>
@@ -77,7 +87,7 @@ const EditorHeader = ({ steps, submission }: EditorControlsProps): JSX.Element =
   const { isEditing, hasChanges } = useAppSelector(selectListingForm);
 
   const closeEditor = (): void => {
-    if (hasChanges) {
+    if (hasChanges && !submission.isSaving) {
       showSnackbar('Kept on this phone. Tap Sell to continue.');
     }
     navigation.goBack();

@@ -108,7 +108,7 @@ const ToolButton = ({
 
 const styles = StyleSheet.create({
   card: { padding: 12 },
-  preview: { aspectRatio: 3 / 2, padding: 8, borderRadius: radii.field, overflow: 'hidden' },
+  preview: { aspectRatio: 4 / 3, padding: 8, borderRadius: radii.field, overflow: 'hidden' },
   tool: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, marginVertical: 2 },
   // Offsets the space that each tile keeps for its selection ring.
   tiles: { margin: -4 },

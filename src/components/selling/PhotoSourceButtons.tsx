@@ -13,7 +13,7 @@ const FAILURE_NOTICES: Record<PhotoPickerFailure, { title: string; message: stri
     message: 'Spotlot needs it to add pictures of your item. You can allow it in Settings.',
   },
   permission_unknown: {
-    title: 'Was the camera black?',
+    title: 'Camera not working?',
     message: 'Allow camera access in Settings to photograph your item, or use your library.',
   },
   camera_unavailable: {

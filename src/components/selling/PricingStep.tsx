@@ -38,6 +38,7 @@ export const PricingStep = ({ control, values }: PricingStepProps): JSX.Element 
             error={fieldErrors.totalPriceCents}
           />
           <Stepper
+            ref={spots.field.ref}
             label="Spots"
             hint={formatRange(SPOT_COUNT_RANGE, 'spots')}
             step={10}
@@ -57,6 +58,7 @@ export const PricingStep = ({ control, values }: PricingStepProps): JSX.Element 
             error={fieldErrors.binPriceCents}
           />
           <Stepper
+            ref={duration.field.ref}
             label="Duration"
             hint={formatRange(DURATION_DAYS_RANGE, 'days')}
             value={duration.field.value}

@@ -68,5 +68,5 @@ export const SummaryStep = ({ values, photos, onEdit }: SummaryStepProps): JSX.E
 };
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 3 / 2, padding: 8, borderRadius: radii.field, overflow: 'hidden' },
+  cover: { aspectRatio: 4 / 3, padding: 8, borderRadius: radii.field, overflow: 'hidden' },
 });

@@ -1,7 +1,7 @@
 import { runTransaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { SessionUser } from '../../http/authentication.js';
-import { InvalidInputError } from '../../http/errors.js';
+import { ApiError, InvalidInputError } from '../../http/errors.js';
 import { assertNotSuspended } from '../accounts/restrictions.js';
 import { assertEndsBeforeEvent } from './event-rules.js';
 import { lockListing } from './find-listing.js';
@@ -20,6 +20,10 @@ export async function submitListing(
     const now = dependencies.clock.getCurrentTime();
     assertSeller(listing, seller);
     assertNotSuspended(seller);
+    if (listing.state === 'pending' || listing.liveAt !== null) {
+      // Its own code, so that a client that lost the first response can tell that it succeeded.
+      throw new ApiError(409, 'already_submitted', 'This listing was already submitted.');
+    }
     if (listing.photoUrls.length === 0) {
       throw new InvalidInputError({ photoUrls: 'Add at least one photo.' });
     }

@@ -2,7 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.js';
 import { photos } from '../../db/schema/media.js';
 import { InvalidInputError } from '../../http/errors.js';
-import { parsePhotoIds } from './photo-urls.js';
+import { getPhotoUrl, parsePhotoIds } from './photo-urls.js';
 
 /** Also locks the photo rows, so that none is deleted before the listing commits. */
 export async function assertOwnPhotos(
@@ -15,9 +15,11 @@ export async function assertOwnPhotos(
     .from(photos)
     .where(and(eq(photos.userId, userId), inArray(photos.id, parsePhotoIds(photoUrls))))
     .for('key share');
-  if (ownPhotos.length !== new Set(photoUrls).size) {
+  const ownPhotoUrls = ownPhotos.map(photo => getPhotoUrl(photo.id));
+  const missingIndex = photoUrls.findIndex(photoUrl => !ownPhotoUrls.includes(photoUrl));
+  if (missingIndex !== -1) {
     throw new InvalidInputError({
-      photoUrls: 'A photo is no longer available. Remove it and add it again.',
+      photoUrls: `Photo ${missingIndex + 1} is no longer available. Remove it and add it again.`,
     });
   }
 }

@@ -7,6 +7,7 @@ import { mediaJobs } from './features/media/jobs.js';
 import { orderJobs } from './features/orders/jobs.js';
 import { paymentJobs } from './features/payments/jobs.js';
 import { payoutJobs } from './features/payouts/jobs.js';
+import { searchJobs } from './features/search/jobs.js';
 import { watchlistJobs } from './features/watchlist/jobs.js';
 import type { Job } from './jobs/scheduler.js';
 
@@ -20,5 +21,6 @@ export const jobs: Job[] = [
   ...orderJobs,
   ...paymentJobs,
   ...payoutJobs,
+  ...searchJobs,
   ...watchlistJobs,
 ];

@@ -72,9 +72,12 @@ it('does not mail a spot confirmation', async () => {
   expect(smtp.messages).toEqual([]);
 });
 
-it('does not mail a member who turned emails off', async () => {
+it.each([
+  ['turned emails off', { isEmailEnabled: false }],
+  ['had their email erased', { email: null }],
+])('does not mail a member who %s', async (_description, changes) => {
   const user = await createNotifiedUser();
-  await db.update(users).set({ isEmailEnabled: false }).where(eq(users.id, user.id));
+  await db.update(users).set(changes).where(eq(users.id, user.id));
 
   await sendDueNotificationMail(dependencies);
 

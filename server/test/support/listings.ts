@@ -3,7 +3,9 @@ import { runDueDraws } from '../../src/features/draws/run-draws.js';
 import { dependencies } from './test-server.js';
 import { createReviewer, createUser, getJson } from './users.js';
 
-const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+export const photo = await sharp({
+  create: { width: 8, height: 8, channels: 3, background: 'teal' },
+})
   .jpeg()
   .toBuffer();
 

@@ -1,7 +1,7 @@
 import { lte, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database.js';
-import { sessions } from '../../db/schema/accounts.js';
+import { passwordResets, sessions } from '../../db/schema/accounts.js';
 import { idempotencyKeys, rateLimits } from '../../db/schema/requests.js';
 import { holdPeriods } from '../../db/schema/spots.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -17,6 +17,7 @@ export async function deleteExpiredRows({ db, clock }: Dependencies): Promise<nu
   const now = clock.getCurrentTime();
   const cutoffs: [column: PgColumn, cutoff: Date | number][] = [
     [sessions.expiresAt, now],
+    [passwordResets.expiresAt, now],
     [rateLimits.expire, now.getTime()],
     [idempotencyKeys.createdAt, addMilliseconds(now, -IDEMPOTENCY_KEY_RETENTION_MS)],
     [holdPeriods.endsAt, addMilliseconds(now, -HOLD_PERIOD_RETENTION_MS)],

@@ -17,7 +17,6 @@ const RAW_JSON_BODIES = [
   JSON.stringify({ text: 'x'.repeat(100_000) }),
 ];
 const MULTIPART_TYPE = 'multipart/form-data; boundary=b';
-const ENCODED_LONE_SURROGATE = '%ED%A0%80';
 
 /** Returns changes to `validRequest`, each of which corrupts one input that `operation` declares. */
 export function listMutations(operation, validRequest) {
@@ -33,25 +32,6 @@ export function listMutations(operation, validRequest) {
   ];
 }
 
-/** `path`, `query` and `header` hold the parameters of each OpenAPI location. */
-export function sendRequest(
-  client,
-  operation,
-  { path, query = {}, header = {}, body, rawBody, contentType },
-) {
-  const urlPath = operation.path.replace(/{(\w+)}/g, (_match, name) => encodeValue(path[name]));
-  const queryPairs = Object.entries(query).flatMap(([name, values]) =>
-    [values].flat().map(value => `${name}=${encodeValue(value)}`),
-  );
-  return client[operation.method](`${urlPath}?${queryPairs.join('&')}`)
-    .set({ ...header, 'Content-Type': contentType ?? 'application/json' })
-    .send(rawBody ?? JSON.stringify(body));
-}
-
-function encodeValue(value) {
-  return String(value).split('\ud800').map(encodeURIComponent).join(ENCODED_LONE_SURROGATE);
-}
-
 function listParameterMutations({ in: location, name, schema }, validRequest) {
   const values =
     location === 'header'
@@ -62,7 +42,7 @@ function listParameterMutations({ in: location, name, schema }, validRequest) {
 
 function listJsonMutations(schema, validBody) {
   return [
-    ...listMalformedValues(schema, validBody).map(body => ({ body })),
+    ...listMalformedValues(schema, validBody).map(body => ({ body, rawBody: undefined })),
     ...RAW_JSON_BODIES.map(rawBody => ({ rawBody })),
     { contentType: 'text/plain' },
     { contentType: 'application/json; charset=unknown' },

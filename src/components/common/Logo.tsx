@@ -28,7 +28,13 @@ export const Logo = ({ color }: { color?: ColorName }): JSX.Element => {
         </G>
         <Circle cx={21} cy={11} r={4.6} fill={colors.accent} />
       </Svg>
-      <Text role="heading" variant="title2" color={color} numberOfLines={1} style={styles.name}>
+      <Text
+        role="heading"
+        variant="title2"
+        color={color}
+        maxFontSizeMultiplier={1}
+        style={styles.name}
+      >
         Spotlot
       </Text>
     </Row>
@@ -36,7 +42,8 @@ export const Logo = ({ color }: { color?: ColorName }): JSX.Element => {
 };
 
 const styles = StyleSheet.create({
-  logo: { flexShrink: 1 },
+  // Where the name does not fit, it wraps out of view instead of being truncated.
+  logo: { flexShrink: 1, flexWrap: 'wrap', height: 32, overflow: 'hidden' },
   mark: { flexShrink: 0 },
   name: { fontFamily: fonts.extraBold },
 });

@@ -1,9 +1,39 @@
 import type { JSX } from 'react';
-import { ListSkeleton, Screen } from '../../components/common';
+import { MyRazzesSection } from '../../components/activity/MyRazzesSection';
+import { Screen, SegmentedControl } from '../../components/common';
 import { TabHeader } from '../../components/navigation/Header';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { OrdersSection } from '../../components/orders/OrdersSection';
+import { MyListingsSection } from '../../components/selling/MyListingsSection';
+import { useActivityBadgeCounts } from '../../hooks/useActivityBadgeCounts';
+import type { TabScreenProps } from '../../navigation/types';
+import type { Option } from '../../types/option';
+import type { ActivitySection } from './params';
 
-export const ActivityScreen = (): JSX.Element => (
-  <Screen header={<TabHeader title="Activity" />}>
-    <ListSkeleton />
-  </Screen>
-);
+const SECTIONS: Option<ActivitySection>[] = [
+  { value: 'razzes', label: 'My Razzes' },
+  { value: 'orders', label: 'Orders' },
+  { value: 'listings', label: 'My Listings' },
+];
+
+export const ActivityScreen = ({ navigation, route }: TabScreenProps<'Activity'>): JSX.Element => {
+  const section = route.params?.section ?? 'razzes';
+  const badgeCounts = useActivityBadgeCounts();
+  const header = (
+    <TabHeader title="Activity" trailing={<NotificationBell />}>
+      <SegmentedControl
+        options={SECTIONS.map(option => ({ ...option, badgeCount: badgeCounts[option.value] }))}
+        value={section}
+        onChange={value => navigation.setParams({ section: value })}
+      />
+    </TabHeader>
+  );
+
+  return (
+    <Screen header={header} offlineMessage="Showing saved activity. Changes are paused.">
+      {section === 'razzes' && <MyRazzesSection />}
+      {section === 'orders' && <OrdersSection />}
+      {section === 'listings' && <MyListingsSection />}
+    </Screen>
+  );
+};

@@ -2,6 +2,8 @@ export type ActivityParamList = {
   Notifications: undefined;
 };
 
+export type ActivitySection = 'razzes' | 'orders' | 'listings';
+
 export interface ActivityTabParams {
-  section?: 'razzes' | 'orders' | 'listings';
+  section?: ActivitySection;
 }

@@ -1,1 +1,4 @@
-export const activityRoutes = <></>;
+import { Stack } from '../../navigation/stack';
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const activityRoutes = <Stack.Screen name="Notifications" component={NotificationsScreen} />;

@@ -1,4 +1,9 @@
 export type StaffParamList = {
   StaffHome: undefined;
+  FailingDraws: undefined;
+  MemberLookup: undefined;
   MemberDetail: { userId: string };
+  MemberTransactions: { userId: string };
+  MemberOrders: { userId: string };
+  AuditLog: undefined;
 };

@@ -1,0 +1,69 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { JSX } from 'react';
+import { useServerTime } from '../../hooks/useServerTime';
+import type { FailingDraw } from '../../types/api';
+import { formatCents } from '../../utils/money';
+import { formatCount } from '../../utils/text';
+import { formatDuration } from '../../utils/time';
+import { Button, Card, Column, DetailRow, Divider, Notice } from '../common';
+import { ListingRow } from '../listings/ListingRow';
+
+interface FailingDrawCardProps {
+  draw: FailingDraw;
+  onRetry: () => Promise<void>;
+  onCancel: () => void;
+}
+
+const DrawTimes = ({ draw }: { draw: FailingDraw }): JSX.Element => {
+  const nowMs = useServerTime(timeMs => timeMs);
+  const retryDelayMs = Date.parse(draw.nextAttemptAt) - nowMs;
+  const cancelDelayMs = Date.parse(draw.cancellableAt) - nowMs;
+  return (
+    <Column gap={8}>
+      <DetailRow
+        label="Failing for"
+        value={formatDuration(nowMs - Date.parse(draw.firstFailedAt))}
+      />
+      <DetailRow
+        label="Next automatic retry"
+        value={retryDelayMs > 0 ? `In ${formatDuration(retryDelayMs)}` : 'Now'}
+      />
+      {cancelDelayMs > 0 && (
+        <DetailRow label="Can be cancelled" value={`In ${formatDuration(cancelDelayMs)}`} />
+      )}
+    </Column>
+  );
+};
+
+export const FailingDrawCard = ({ draw, onRetry, onCancel }: FailingDrawCardProps): JSX.Element => {
+  const paidAmount = formatCents(draw.spotCount * draw.spotPriceCents);
+  return (
+    <Card>
+      <ListingRow
+        listing={draw}
+        subtitle={`${formatCount(draw.spotCount, 'spot')} · ${paidAmount} ${draw.currency} paid`}
+      />
+      <Divider />
+      <DrawTimes draw={draw} />
+      {draw.failureMessage !== null && (
+        <Notice
+          tone="accent"
+          icon={TriangleAlert}
+          title="Last error"
+          message={draw.failureMessage}
+        />
+      )}
+      <Button label="Retry now" icon={RefreshCw} isSmall requiresConnection onPress={onRetry} />
+      {draw.canCancel && (
+        <Button
+          label="Cancel and refund"
+          variant="dangerOutlined"
+          isSmall
+          requiresConnection
+          onPress={onCancel}
+        />
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,60 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { JSX } from 'react';
+import { EmptyState, Screen, TextButton } from '../../components/common';
+import { StackHeader } from '../../components/navigation/Header';
+import { NotificationRow } from '../../components/notifications/NotificationRow';
+import { DayGroupedList } from '../../components/wallet/DayGroupedList';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOpenNotification } from '../../hooks/useOpenNotification';
+import { useGetActivitySummaryQuery } from '../../services/activityApi';
+import { toApiError } from '../../services/apiError';
+import {
+  useListNotificationsInfiniteQuery,
+  useMarkAllNotificationsReadMutation,
+} from '../../services/notificationsApi';
+
+const MarkAllReadButton = (): JSX.Element | null => {
+  const showSnackbar = useSnackbar();
+  const isOffline = useIsOffline();
+  const { data: summary } = useGetActivitySummaryQuery();
+  const [markAllRead, { isLoading }] = useMarkAllNotificationsReadMutation();
+
+  const handlePress = (): void => {
+    markAllRead()
+      .unwrap()
+      .catch((error: unknown) => showSnackbar(toApiError(error).message, 'error'));
+  };
+
+  return summary?.unreadNotificationCount ? (
+    <TextButton label="Read all" isDisabled={isOffline || isLoading} onPress={handlePress} />
+  ) : null;
+};
+
+export const NotificationsScreen = (): JSX.Element => {
+  const notificationsQuery = useListNotificationsInfiniteQuery();
+  const openNotification = useOpenNotification();
+  return (
+    <Screen
+      header={<StackHeader title="Notifications" trailing={<MarkAllReadButton />} />}
+      offlineMessage="Showing saved notifications."
+    >
+      <DayGroupedList
+        query={notificationsQuery}
+        renderRow={notification => (
+          <NotificationRow
+            notification={notification}
+            onPress={() => openNotification(notification)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Bell}
+            title="No notifications yet"
+            message="Spot confirmations, results, refunds and shipping updates will appear here."
+          />
+        }
+      />
+    </Screen>
+  );
+};

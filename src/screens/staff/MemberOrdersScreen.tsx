@@ -1,0 +1,58 @@
+import Package from 'lucide-react-native/icons/package';
+import { useState, type JSX } from 'react';
+import {
+  Card,
+  EmptyState,
+  PagedList,
+  Screen,
+  SegmentedControl,
+  Touchable,
+} from '../../components/common';
+import { StackHeader } from '../../components/navigation/Header';
+import { OrderSummary } from '../../components/orders/OrderSummary';
+import type { StackScreenProps } from '../../navigation/types';
+import { useListMemberOrdersInfiniteQuery } from '../../services/staffApi';
+import type { QueryOf } from '../../types/api';
+import type { Option } from '../../types/option';
+
+type Role = NonNullable<QueryOf<'listMemberOrders'>['role']>;
+
+const ROLE_OPTIONS: Option<Role>[] = [
+  { value: 'buyer', label: 'Bought' },
+  { value: 'seller', label: 'Sold' },
+];
+
+const EMPTY_MESSAGES: Record<Role, string> = {
+  buyer: "This member hasn't won or bought an item.",
+  seller: "This member hasn't sold an item.",
+};
+
+export const MemberOrdersScreen = ({
+  navigation,
+  route,
+}: StackScreenProps<'MemberOrders'>): JSX.Element => {
+  const [role, setRole] = useState<Role>('buyer');
+  const ordersQuery = useListMemberOrdersInfiniteQuery({ userId: route.params.userId, role });
+  const header = (
+    <StackHeader title="Member's orders">
+      <SegmentedControl options={ROLE_OPTIONS} value={role} onChange={setRole} />
+    </StackHeader>
+  );
+
+  return (
+    <Screen header={header} offlineMessage="The latest orders may be missing.">
+      <PagedList
+        key={role}
+        query={ordersQuery}
+        renderItem={({ item }) => (
+          <Touchable onPress={() => navigation.navigate('OrderDetail', { orderId: item.id })}>
+            <Card>
+              <OrderSummary order={item} />
+            </Card>
+          </Touchable>
+        )}
+        emptyState={<EmptyState icon={Package} title="No orders" message={EMPTY_MESSAGES[role]} />}
+      />
+    </Screen>
+  );
+};

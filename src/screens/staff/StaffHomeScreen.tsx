@@ -1,0 +1,49 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import type { JSX } from 'react';
+import {
+  CardsSkeleton,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Screen,
+  ScrollContent,
+} from '../../components/common';
+import { StackHeader } from '../../components/navigation/Header';
+import { QueueOverview } from '../../components/staff/QueueOverview';
+import { useGetQueueCountsQuery } from '../../services/staffApi';
+import type { StackScreenProps } from '../../navigation/types';
+
+export const StaffHomeScreen = ({ navigation }: StackScreenProps<'StaffHome'>): JSX.Element => {
+  const countsQuery = useGetQueueCountsQuery();
+  return (
+    <Screen
+      header={<StackHeader title="Staff tools" />}
+      offlineMessage="These counts may be out of date."
+    >
+      <QueryView query={countsQuery} skeleton={<CardsSkeleton heights={[120, 260, 130]} />}>
+        {counts => (
+          <ScrollContent onRefresh={countsQuery.refetch}>
+            <QueueOverview counts={counts} />
+            <ListGroup title="Records">
+              <ListRow
+                icon={UserRoundSearch}
+                tone="neutral"
+                title="Find a member"
+                subtitle="Wallet, orders and suspension"
+                onPress={() => navigation.navigate('MemberLookup')}
+              />
+              <ListRow
+                icon={ScrollText}
+                tone="neutral"
+                title="Audit log"
+                subtitle="Who did what, and why"
+                onPress={() => navigation.navigate('AuditLog')}
+              />
+            </ListGroup>
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};

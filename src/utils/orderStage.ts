@@ -45,7 +45,7 @@ export function describeOrderStage(order: Order): StageDescription {
         title: 'Order complete',
         message: order.canRate
           ? 'Enjoy it! Your rating helps other members choose a seller.'
-          : 'The item was delivered and the earnings were released.',
+          : 'The item was delivered and the payment went through.',
       };
     case 'cancelled':
       return {
@@ -64,7 +64,7 @@ function describeMissingAddress({ role, isDigital, cancelsAt }: Order): StageDes
 }
 
 function describeUnshippedOrder({ role, shipBy, cancelsAt, isOverdue }: Order): StageDescription {
-  const message = `If it hasn't shipped by ${formatDeadline(cancelsAt)}, the order is cancelled and everyone who paid is refunded.`;
+  const message = `If it still hasn't shipped by ${formatDeadline(cancelsAt)}, the order is cancelled and everyone who paid is refunded.`;
   if (isOverdue || shipBy === null) {
     return { title: 'Shipping is overdue', message };
   }

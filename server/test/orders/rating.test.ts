@@ -83,3 +83,13 @@ it('refuses a comment of 501 characters', async () => {
 
   expect(body.fieldErrors).toEqual({ comment: 'Use at most 500 characters.' });
 });
+
+it('stores no comment or notification for a seller who has deleted their data', async () => {
+  const order = await createDeliveredOrder();
+  await order.seller.client.delete('/me').expect(204);
+
+  const { body } = await rateSeller(order, { stars: 5, comment: 'Thanks, Maya.' });
+
+  expect(body.rating).toMatchObject({ stars: 5, comment: null });
+  expect(await listNotificationBodies(order.seller, 'rating_received')).toEqual([]);
+});

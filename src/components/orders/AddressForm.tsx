@@ -4,7 +4,15 @@ import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { COUNTRY_LABELS } from '../../constants/labels';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import type { Address, Country } from '../../types/api';
-import { Card, FormTextField, Notice, RadioGroup, Row, type TextFieldProps } from '../common';
+import {
+  Card,
+  DetailRow,
+  FormTextField,
+  Notice,
+  RadioGroup,
+  Row,
+  type TextFieldProps,
+} from '../common';
 import { FormLayout } from './FormLayout';
 
 type AddressValues = Required<Address>;
@@ -79,15 +87,18 @@ const AddressFields = ({ form, countries }: AddressFieldsProps): JSX.Element => 
   const { region, postalCode } = COUNTRY_FIELDS[field.value];
   return (
     <Card gap={16}>
-      <RadioGroup
-        label="Country"
-        hint={countries.length === 1 ? 'This item ships only within this country.' : undefined}
-        error={fieldState.error?.message}
-        options={countries.map(value => ({ value, label: COUNTRY_LABELS[value] }))}
-        value={field.value}
-        onChange={field.onChange}
-        isInline
-      />
+      {countries.length > 1 ? (
+        <RadioGroup
+          label="Country"
+          error={fieldState.error?.message}
+          options={countries.map(value => ({ value, label: COUNTRY_LABELS[value] }))}
+          value={field.value}
+          onChange={field.onChange}
+          isInline
+        />
+      ) : (
+        <DetailRow label="This item ships to" value={COUNTRY_LABELS[field.value]} />
+      )}
       <AddressField
         form={form}
         name="recipientName"

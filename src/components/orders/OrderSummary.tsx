@@ -1,6 +1,6 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { JSX } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { Order } from '../../types/api';
 import { formatCents } from '../../utils/money';
 import { getOrderStage } from '../../utils/orderStage';
@@ -19,9 +19,9 @@ export const OrderSummary = ({ order }: { order: Order }): JSX.Element => {
     width / fontScale >= MIN_TRAILING_BADGE_SCREEN_WIDTH &&
     badgeProps.label.length <= MAX_TRAILING_BADGE_LENGTH;
   const badge = (
-    <View>
+    <Row>
       <Badge {...badgeProps} />
-    </View>
+    </Row>
   );
   return (
     <ListingRow listing={order.listing} trailing={isBadgeTrailing && badge}>

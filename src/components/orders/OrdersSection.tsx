@@ -24,7 +24,7 @@ export const OrdersSection = (): JSX.Element => {
     <>
       <Row role="radiogroup" aria-label="Orders" isWrapping style={styles.roles}>
         <Chip
-          label={appendCount('Bought', counts?.needsAddressCount, 'to address')}
+          label={appendCount('Bought', counts?.needsAddressCount, 'to do')}
           isSelected={role === 'buyer'}
           onPress={() => setRole('buyer')}
         />
@@ -39,7 +39,6 @@ export const OrdersSection = (): JSX.Element => {
         query={{ ...ordersQuery, refetch }}
         renderItem={({ item }) => <OrderCard order={item} />}
         emptyState={<NoOrders role={role} />}
-        contentContainerStyle={styles.list}
       />
     </>
   );
@@ -77,6 +76,5 @@ function appendCount(label: string, count: number | undefined, suffix: string): 
 }
 
 const styles = StyleSheet.create({
-  roles: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },
-  list: { paddingTop: 4 },
+  roles: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
 });

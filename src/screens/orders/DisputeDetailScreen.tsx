@@ -40,7 +40,7 @@ export const DisputeDetailScreen = ({
         {review => (
           <>
             <ScrollContent onRefresh={query.refetch}>
-              {review.hasConflictOfInterest && (
+              {review.hasConflictOfInterest && review.order.dispute?.outcome === null && (
                 <Notice
                   tone="accent"
                   icon={Scale}

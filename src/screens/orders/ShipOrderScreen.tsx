@@ -28,6 +28,20 @@ const CARRIERS_BY_CURRENCY: Record<Currency, Carrier[]> = {
   USD: ['usps', 'ups', 'fedex', 'dhl', 'canada_post', 'purolator', 'other'],
 };
 
+const TRACKING_NUMBER_FIELD = {
+  label: 'Tracking number',
+  hint: 'Spaces and dashes are fine. You can correct it until delivery.',
+  rules: { required: 'Enter the tracking number.' },
+  autoCapitalize: 'characters',
+} as const;
+
+const TRANSFER_REFERENCE_FIELD = {
+  label: 'Transfer reference',
+  hint: 'Transfer the item to the email above, then enter the confirmation number.',
+  rules: { required: 'Enter the transfer reference.' },
+  autoCapitalize: 'none',
+} as const;
+
 export const ShipOrderScreen = ({ route }: StackScreenProps<'ShipOrder'>): JSX.Element => {
   const query = useGetOrderQuery(route.params.orderId);
   return (
@@ -70,11 +84,15 @@ const ShipmentForm = ({ order }: { order: Order }): JSX.Element => {
       </Card>
       <DestinationCard order={order} />
       <Card gap={16}>
-        {isDigital ? (
-          <TransferField control={form.control} />
-        ) : (
-          <ParcelFields control={form.control} />
-        )}
+        {!isDigital && <CarrierField control={form.control} />}
+        <FormTextField
+          control={form.control}
+          name="trackingNo"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          {...(isDigital ? TRANSFER_REFERENCE_FIELD : TRACKING_NUMBER_FIELD)}
+        />
       </Card>
       {order.canShip && order.earnings && (
         <Notice
@@ -86,50 +104,23 @@ const ShipmentForm = ({ order }: { order: Order }): JSX.Element => {
   );
 };
 
-const ParcelFields = ({ control }: { control: Control<ShipmentInput> }): JSX.Element => {
+const CarrierField = ({ control }: { control: Control<ShipmentInput> }): JSX.Element => {
+  const { currency } = useCurrentUser();
   const { field, fieldState } = useController({
     control,
     name: 'carrier',
     rules: { required: 'Choose a carrier.' },
   });
-  const { currency } = useCurrentUser();
   return (
-    <>
-      <SelectField
-        label="Carrier"
-        error={fieldState.error?.message}
-        options={CARRIERS_BY_CURRENCY[currency].map(value => ({
-          value,
-          label: CARRIER_LABELS[value],
-        }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      <FormTextField
-        control={control}
-        name="trackingNo"
-        label="Tracking number"
-        hint="Spaces and dashes are fine. You can correct it until delivery."
-        rules={{ required: 'Enter the tracking number.' }}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
-    </>
+    <SelectField
+      label="Carrier"
+      error={fieldState.error?.message}
+      options={CARRIERS_BY_CURRENCY[currency].map(value => ({
+        value,
+        label: CARRIER_LABELS[value],
+      }))}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 };
-
-const TransferField = ({ control }: { control: Control<ShipmentInput> }): JSX.Element => (
-  <FormTextField
-    control={control}
-    name="trackingNo"
-    label="Transfer reference"
-    hint="Transfer the item to the email above, then enter the confirmation number."
-    rules={{ required: 'Enter the transfer reference.' }}
-    autoCapitalize="none"
-    autoComplete="off"
-    autoCorrect={false}
-    returnKeyType="done"
-  />
-);

@@ -9,6 +9,8 @@ import { formatCents } from '../../utils/money';
 import { Badge, Column, HeroCard, Photo, ProgressBar, Row, Text, Touchable } from '../common';
 import { TimeLeftBadge } from '../listings/TimeLeftBadge';
 
+const MIN_LONG_PRICE_CENTS = 10_000;
+
 interface FeaturedCardProps {
   listing: ListingSummary;
   width: number;
@@ -22,7 +24,7 @@ export const FeaturedCard = ({ listing, width }: FeaturedCardProps): JSX.Element
       onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
       style={{ width }}
     >
-      <HeroCard gap={20} style={styles.card}>
+      <HeroCard gap={16} style={styles.card}>
         <Glow />
         <Column gap={8} justify="space-between" isFlexible>
           <Row gap={6} isWrapping>
@@ -47,7 +49,12 @@ const PriceAndProgress = ({ listing }: { listing: ListingSummary }): JSX.Element
   return (
     <Column gap={6}>
       <Row gap={6} align="baseline" isWrapping>
-        <Text variant="title1" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={spotPriceCents < MIN_LONG_PRICE_CENTS ? 'title1' : 'title2'}
+          color="accent"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatCents(spotPriceCents)}
         </Text>
         <Text variant="caption" color="onHeroSecondary">
@@ -91,7 +98,7 @@ const useStyles = createStylesHook(colors => ({
   glow: { position: 'absolute', top: -32, right: -60 },
   frame: {
     alignSelf: 'center',
-    width: '33%',
+    width: '32%',
     aspectRatio: 0.7,
     padding: 3,
     borderRadius: radii.button,

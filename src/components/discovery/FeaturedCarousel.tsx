@@ -7,8 +7,8 @@ import { Row } from '../common';
 import { FeaturedCard } from './FeaturedCard';
 
 const CARD_GAP = 12;
-/** Lets the edge of the next card show. */
-const NEXT_CARD_INSET = 24;
+/** Lets the edge of the next card show on all but narrow phones. */
+const MAX_CARD_WIDTH = 334;
 
 export const FeaturedCarousel = ({
   listings,
@@ -18,8 +18,8 @@ export const FeaturedCarousel = ({
   const styles = useStyles();
   const [currentIndex, setCurrentIndex] = useState(0);
   const hasSeveralCards = listings.length > 1;
-  const cardWidth =
-    useWindowDimensions().width - 2 * GUTTER - (hasSeveralCards ? NEXT_CARD_INSET : 0);
+  const contentWidth = useWindowDimensions().width - 2 * GUTTER;
+  const cardWidth = hasSeveralCards ? Math.min(contentWidth, MAX_CARD_WIDTH) : contentWidth;
   const snapInterval = cardWidth + CARD_GAP;
   if (listings.length === 0) {
     return null;

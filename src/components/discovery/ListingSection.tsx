@@ -39,7 +39,6 @@ export const ListingSection = ({
         horizontal
         showsHorizontalScrollIndicator={false}
         data={listings}
-        initialNumToRender={3}
         renderItem={({ item }) => (
           <ListingCard listing={item} width={cardWidth} photoHeight={120} />
         )}

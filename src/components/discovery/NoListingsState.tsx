@@ -9,7 +9,7 @@ export const NoListingsState = (): JSX.Element => {
   const navigation = useNavigation();
   const nextStep = useIsOffline()
     ? "Start a draft now and submit it when you're back online."
-    : "Add a few photos, set your price and see what you'd earn.";
+    : 'All it takes is a photo and a price.';
   return (
     <EmptyState
       icon={Plus}

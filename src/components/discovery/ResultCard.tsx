@@ -23,7 +23,7 @@ export const ResultCard = ({ result }: { result: RecentResult }): JSX.Element =>
           subtitle={`${formatMonthDay(completedAt)} · ${formatCount(spotCount, 'spot')} at ${formatCents(spotPriceCents)}`}
           trailing={<WinningSpot spotNumber={result.winnerSpot} />}
         >
-          <Text variant="captionStrong" color="accentText">
+          <Text variant="captionStrong" color="accentText" numberOfLines={1}>
             Winner: {formatHandle(result.winnerHandle)}
           </Text>
         </ListingRow>

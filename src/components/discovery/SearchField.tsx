@@ -61,7 +61,12 @@ export const SearchButton = ({ onPress }: { onPress: () => void }): JSX.Element 
 };
 
 const useStyles = createStylesHook(colors => ({
-  frame: { borderWidth: 0, borderRadius: radii.button, backgroundColor: colors.surfaceMuted },
+  frame: {
+    paddingRight: 10,
+    borderWidth: 0,
+    borderRadius: radii.button,
+    backgroundColor: colors.surfaceMuted,
+  },
   input: { minHeight: 44 },
   button: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 14 },
 }));

@@ -32,7 +32,7 @@ export const SellerSummary = ({ profile }: { profile: SellerProfile }): JSX.Elem
           isOnHero
           statistics={[
             { label: 'Completed sales', value: formatInteger(completedSaleCount) },
-            { label: 'Never shipped', value: formatInteger(unshippedOrderCount) },
+            { label: 'Orders not shipped', value: formatInteger(unshippedOrderCount) },
           ]}
         />
       </HeroCard>

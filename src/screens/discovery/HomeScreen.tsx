@@ -82,7 +82,7 @@ const HomeSections = ({ feed }: { feed: HomeFeed }): JSX.Element => {
         <ListRow
           icon={Heart}
           title="Watchlist"
-          subtitle="Listings you're keeping an eye on"
+          subtitle="Listings you saved for later"
           onPress={() => navigation.navigate('Watchlist')}
         />
       </ListGroup>

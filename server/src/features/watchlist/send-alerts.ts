@@ -6,6 +6,7 @@ import type { NotificationKind } from '../../db/schema/notifications.js';
 import { watches } from '../../db/schema/watches.js';
 import type { Dependencies } from '../../dependencies.js';
 import { formatCount } from '../../utils/format.js';
+import { isSelfExcluded } from '../accounts/restrictions.js';
 import { ALMOST_FULL_RATIO } from '../discovery/live-listings.js';
 import { listingSummaryColumns } from '../listings/listing-summary.js';
 import { isOnSale } from '../listings/permissions.js';
@@ -65,9 +66,7 @@ function sendDueAlerts({ db, clock }: Dependencies, alert: Alert): Promise<numbe
 
     const now = clock.getCurrentTime();
     const notifications = dueWatches
-      .filter(
-        ({ user, listing }) => isOnSale(listing, now) && (user.selfExcludedUntil ?? now) <= now,
-      )
+      .filter(({ user, listing }) => isOnSale(listing, now) && !isSelfExcluded(user, now))
       .map(({ user, listing }) => ({
         userId: user.id,
         kind: alert.kind,

@@ -69,6 +69,26 @@ it('neither cancels nor expires a capture whose outcome is unknown', async () =>
   expect(await getTopup(user, topup)).toMatchObject({ status: 'pending', stage: 'capturing' });
 });
 
+it('stays pending when the order disappears after an unanswered capture', async () => {
+  const topup = await createApprovedTopup();
+  paypal.failNextRequest('captureOrder', 'disconnect');
+  await visitReturnUrl(topup);
+  paypal.orders.expireOrder(topup.id);
+
+  await reconcileTopupsAfter(1);
+
+  expect(await getTopup(user, topup)).toMatchObject({ status: 'pending' });
+});
+
+it('expires an unpaid top-up whose order PayPal no longer has', async () => {
+  const topup = await createPendingTopup(user);
+  paypal.orders.expireOrder(topup.id);
+
+  await reconcileTopupsAfter(1);
+
+  expect(await getTopup(user, topup)).toMatchObject({ stage: 'expired' });
+});
+
 it('credits a pending capture only once it completes', async () => {
   const topup = await createApprovedTopup({ status: 'PENDING' });
   await reconcileTopupsAfter(600);

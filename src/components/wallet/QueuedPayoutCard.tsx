@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import type { JSX } from 'react';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { QueuedPayout } from '../../types/api';
@@ -47,11 +47,7 @@ export const QueuedPayoutCard = ({
           onPress={member.handle === null ? undefined : onOpenMember}
         />
         <Divider />
-        <ListRow
-          icon={WalletCards}
-          title={payout.email ?? 'No destination'}
-          subtitle="PayPal email"
-        />
+        <ListRow icon={AtSign} title={payout.email ?? 'No destination'} subtitle="PayPal email" />
       </Column>
       {blockedReason !== null && <Notice tone="accent" message={blockedReason} />}
       {payout.canReject && (

@@ -74,7 +74,7 @@ export const TopupOutcome = ({
   );
 };
 
-/** Never shows the cached balance, which predates the payment. */
+/** Waits for a new response, because the cached balance predates the payment. */
 const LatestBalanceRow = (): JSX.Element => {
   const { currentData: wallet, isFetching, isError } = useGetWalletQuery();
   const isCurrent = wallet !== undefined && !isFetching && !isError;

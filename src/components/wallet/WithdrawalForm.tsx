@@ -1,5 +1,5 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -53,7 +53,7 @@ export const WithdrawalForm = ({
         />
         <ListGroup title="Send to">
           <ListRow
-            icon={WalletCards}
+            icon={AtSign}
             title="PayPal"
             subtitle={payoutEmail ?? 'No PayPal email yet'}
             onPress={onEditMethod}

@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { JSX } from 'react';
 import type { Wallet, WalletTransaction } from '../../types/api';
 import { formatCents } from '../../utils/money';
-import { ActionBar, Button, DetailRow } from '../common';
+import { ActionBar, Button, Column, DetailRow, Divider, Text } from '../common';
 import { TransferOutcome, type OutcomeSummary } from './TransferOutcome';
 
 interface WithdrawalOutcomeProps {
@@ -21,7 +21,11 @@ export const WithdrawalOutcome = ({
   <>
     <TransferOutcome {...summarizePayout(payout)}>
       <DetailRow label="Amount" value={`${formatCents(-payout.amountCents)} ${wallet.currency}`} />
-      <DetailRow label="To" value={wallet.payoutEmail ?? 'PayPal'} />
+      <Divider />
+      <Column accessible gap={2}>
+        <Text color="textSecondary">To your PayPal account</Text>
+        <Text variant="bodyStrong">{wallet.payoutEmail}</Text>
+      </Column>
     </TransferOutcome>
     <ActionBar>
       <Button label="Done" onPress={onDone} />

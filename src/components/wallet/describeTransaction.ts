@@ -13,6 +13,8 @@ import type { Tone } from '../../config/theme';
 import type { PayoutStage, TopupStage, WalletTransaction } from '../../types/api';
 import { formatCount } from '../../utils/text';
 
+const MAX_TITLE_LENGTH = 36;
+
 interface TransactionDescription {
   title: string;
   icon: LucideIcon;
@@ -27,7 +29,12 @@ const TYPE_DESCRIPTIONS: Record<WalletTransaction['type'], TransactionDescriptio
   refund: { title: 'Refund', icon: RotateCcw, tone: 'success' },
   earning: { title: 'Sale earnings', icon: Tag, tone: 'success' },
   payout: { title: 'Withdrawal', icon: ArrowUpRight, tone: 'primary', detail: 'Paid to PayPal' },
-  reversal: { title: 'Payment reversed', icon: Undo2, tone: 'danger', detail: 'Returned to payer' },
+  reversal: {
+    title: 'Payment reversed',
+    icon: Undo2,
+    tone: 'danger',
+    detail: 'Sent back to your card or PayPal',
+  },
 };
 
 const PENDING_TOPUP = { title: 'Payment pending', icon: Clock, tone: 'accent' } as const;
@@ -54,10 +61,22 @@ export function describeTransaction(transaction: WalletTransaction): Transaction
   const { type, spotCount, topupMethod, failureMessage, listingTitle } = transaction;
   const stage = transaction.topupStage ?? transaction.payoutStage;
   const description = stage ? STAGE_DESCRIPTIONS[stage] : TYPE_DESCRIPTIONS[type];
+  const failurePhrase = failureMessage?.replace(/\.$/, '');
   const methodLabel = topupMethod ? METHOD_LABELS[topupMethod] : undefined;
   return {
     ...description,
     title: spotCount === null ? description.title : formatCount(spotCount, 'spot'),
-    detail: description.detail ?? failureMessage ?? listingTitle ?? methodLabel,
+    detail: description.detail ?? failurePhrase ?? shortenTitle(listingTitle) ?? methodLabel,
   };
+}
+
+/** The time follows the title in the same text, so `numberOfLines` would cut off the time. */
+function shortenTitle(title: string | null): string | null {
+  const characters = Array.from(title ?? '');
+  return characters.length > MAX_TITLE_LENGTH
+    ? `${characters
+        .slice(0, MAX_TITLE_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
+    : title;
 }

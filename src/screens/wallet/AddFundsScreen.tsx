@@ -1,6 +1,6 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
-import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import { Notice, RadioGroup, Screen, ScrollContent } from '../../components/common';
@@ -37,7 +37,7 @@ const METHOD_OPTIONS: Option<TopupMethod>[] = [
     value: 'paypal',
     label: 'PayPal',
     description: 'Sign in to PayPal to approve',
-    icon: WalletCards,
+    icon: Wallet,
   },
 ];
 

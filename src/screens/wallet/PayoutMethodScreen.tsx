@@ -1,50 +1,40 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import {
-  ActionBar,
-  Button,
   Card,
   FormEmailField,
-  FormError,
   FormPasswordField,
   ListGroup,
   ListRow,
   Notice,
   Screen,
-  ScrollContent,
 } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
-import { useSnackbar } from '../../contexts/SnackbarContext';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import type { StackScreenProps } from '../../navigation/types';
+import { FormLayout } from '../../components/orders/FormLayout';
 import { useGetWalletQuery, useSetPayoutMethodMutation } from '../../services/walletApi';
 
-export const PayoutMethodScreen = ({
-  navigation,
-}: StackScreenProps<'PayoutMethod'>): JSX.Element => {
-  const showSnackbar = useSnackbar();
+export const PayoutMethodScreen = (): JSX.Element => {
   const currentEmail = useGetWalletQuery().currentData?.payoutEmail ?? null;
   const [setPayoutMethod] = useSetPayoutMethodMutation();
   const form = useForm({ defaultValues: { email: '', password: '' } });
-
-  const saveMethod = useFormSubmit(form, async values => {
-    await setPayoutMethod(values).unwrap();
-    showSnackbar('Payout method saved');
-    navigation.goBack();
-  });
 
   return (
     <Screen
       header={<StackHeader title="Payout method" />}
       offlineMessage="Reconnect to change your payout method."
     >
-      <ScrollContent>
+      <FormLayout
+        form={form}
+        submitLabel="Save payout method"
+        successMessage="Payout method saved"
+        onSubmit={values => setPayoutMethod(values).unwrap()}
+      >
         {currentEmail !== null && (
           <ListGroup>
             <ListRow
-              icon={WalletCards}
+              icon={AtSign}
               tone="gold"
               title={currentEmail}
               subtitle="Receives your withdrawals now"
@@ -67,7 +57,6 @@ export const PayoutMethodScreen = ({
             label="Spotlot password"
             hint="Confirms that it's you. We never ask for your PayPal password."
             returnKeyType="done"
-            onSubmitEditing={() => void saveMethod()}
           />
         </Card>
         <Notice
@@ -75,11 +64,7 @@ export const PayoutMethodScreen = ({
           title="The first withdrawal is reviewed"
           message="To keep earnings safe, our staff check the first withdrawal to each new address."
         />
-      </ScrollContent>
-      <ActionBar>
-        <FormError control={form.control} />
-        <Button label="Save payout method" requiresConnection onPress={saveMethod} />
-      </ActionBar>
+      </FormLayout>
     </Screen>
   );
 };

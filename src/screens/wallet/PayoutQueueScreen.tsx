@@ -22,8 +22,8 @@ import type { QueuedPayout } from '../../types/api';
 import { formatCents } from '../../utils/money';
 
 const REJECTION_PRESETS = [
-  { label: 'Confirm address', reason: 'Please contact support to confirm your PayPal email.' },
-  { label: 'Sale in question', reason: 'We are still checking the payments for your sale.' },
+  { label: 'Check email', reason: 'Please contact support to confirm your PayPal email.' },
+  { label: 'Check sale', reason: 'We are still checking the payments for your sale.' },
 ];
 
 export const PayoutQueueScreen = ({ navigation }: StackScreenProps<'PayoutQueue'>): JSX.Element => {

@@ -18,6 +18,12 @@ export async function captureIfApproved(
 ): Promise<PaymentState> {
   const { paymentProvider } = dependencies;
   const payment = await paymentProvider.getPaymentState(providerOrderId);
+  if (payment.status === 'expired' && topup.stage === 'capturing') {
+    // An order that is gone does not prove that its unanswered capture request took nothing.
+    throw new Error(
+      `Order ${providerOrderId} of top-up ${topup.id} expired with its capture unconfirmed`,
+    );
+  }
   if (payment.status !== 'approved' || !(await beginCapture(dependencies, topup))) {
     return payment;
   }

@@ -33,7 +33,7 @@ const CONTENT_BY_STAGE: Record<TopupStage, PageContent> = {
     message: 'The funds are in your wallet.',
   },
   declined: { tone: 'failure', title: "The payment didn't go through", message: NOT_CHARGED },
-  cancelled: { tone: 'failure', title: 'Nothing was paid', message: 'This payment is cancelled.' },
+  cancelled: { tone: 'failure', title: 'Payment cancelled', message: NOT_CHARGED },
   expired: { tone: 'failure', title: 'This payment has expired', message: NOT_CHARGED },
 };
 

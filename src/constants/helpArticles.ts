@@ -6,7 +6,7 @@ import { PRIVACY_ARTICLE, RULES_ARTICLE } from './legalArticles';
 
 const SELECTION_ARTICLE: HelpArticle = {
   title: 'How selection works',
-  summary: 'Independent, random and certified',
+  summary: 'Independent, random and verifiable',
   icon: Dices,
   headline: 'Neither we nor the seller pick the winner.',
   sections: [

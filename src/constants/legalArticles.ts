@@ -92,7 +92,7 @@ export const PRIVACY_ARTICLE: HelpArticle = {
       heading: 'Deleting your data',
       text: 'You can delete your account in Profile once you have no active spots or open orders.',
       points: [
-        'We erase your email, password, date of birth, handle, addresses, sessions, device details, notifications, watchlist, drafts, photos, listing descriptions, tracking numbers, comments and the text of problem reports.',
+        'We erase your email, password, date of birth, handle, addresses, sessions, device details, notifications, watchlist, drafts, photos, listing descriptions, tracking numbers, comments and the text of problem reports. Words from your listings leave our search index within 14 days.',
         'Transactions, spots, orders, star ratings, results, your country and the titles of past listings stay without your name, so that accounts balance and certificates still verify.',
         'We keep your payout email, or else your account email, until your wallet is empty and no payment is pending.',
         'If you are on a break, suspended or have a negative balance, we keep a keyed hash of your email. It blocks a new sign-up for as long as that lasts, and is then erased.',

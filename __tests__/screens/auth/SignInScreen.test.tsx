@@ -52,3 +52,14 @@ it('explains a failed connection', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/couldn't reach Spotlot/);
 });
+
+it.each([
+  ['Create an account', 'SignUp'],
+  ['Help', 'Help'],
+])('leads from "%s" to %s', async (label, expectedRouteName) => {
+  await renderApp('SignIn', undefined, { user: null });
+
+  await pressControl(label);
+
+  expect(getCurrentRoute().name).toBe(expectedRouteName);
+});

@@ -24,7 +24,7 @@ import {
 } from '../support/orders.js';
 import { expectBalancedLedger } from '../support/races.js';
 import { suspendMember } from '../support/staff.js';
-import { db, dependencies, randomSource } from '../support/test-server.js';
+import { clock, db, dependencies, randomSource } from '../support/test-server.js';
 import {
   createReviewer,
   createUser,
@@ -97,7 +97,7 @@ it("leaves none of a buyer's personal data after the closing payout", async () =
   await expectBalancedLedger();
 });
 
-it("leaves none of a seller's personal data after the closing payout", async () => {
+it("leaves none of a seller's personal data after the payout and their listing's end date", async () => {
   const seller = await createIdentifiableUser();
   await createDraftListing({ seller, title: "Maya's jersey" });
   const order = await createOrder({ seller, description: `Sold by ${HANDLE}.` });
@@ -106,6 +106,7 @@ it("leaves none of a seller's personal data after the closing payout", async () 
   await disputeAndRate({ ...order, status: shippedOrder.status });
 
   await deleteAccount(seller).expect(204);
+  clock.advanceDays(7);
   await payClosingPayout();
 
   expect(await findTablesWithPersonalData()).toEqual([]);

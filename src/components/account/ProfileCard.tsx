@@ -1,18 +1,12 @@
 import dayjs from 'dayjs';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { JSX } from 'react';
 import { radii } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
 import type { User } from '../../types/api';
 import { formatHandle } from '../../utils/text';
-import { Avatar, Column, Divider, HeroCard, IconButton, Row, StatisticRow, Text } from '../common';
+import { Avatar, Column, Divider, HeroCard, Row, StatisticRow, Text } from '../common';
 
-interface ProfileCardProps {
-  user: User;
-  onEditHandle: () => void;
-}
-
-export const ProfileCard = ({ user, onEditHandle }: ProfileCardProps): JSX.Element => {
+export const ProfileCard = ({ user }: { user: User }): JSX.Element => {
   const styles = useStyles();
   return (
     <HeroCard gap={16}>
@@ -21,20 +15,13 @@ export const ProfileCard = ({ user, onEditHandle }: ProfileCardProps): JSX.Eleme
           <Avatar handle={user.handle} isLarge />
         </Column>
         <Column gap={2} isFlexible>
-          <Text variant="title3" color="onHero">
+          <Text variant="title3" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
             {formatHandle(user.handle)}
           </Text>
           <Text variant="caption" color="onHeroSecondary" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </Text>
         </Column>
-        <IconButton
-          icon={Pencil}
-          label="Edit handle"
-          tone="onHero"
-          size={36}
-          onPress={onEditHandle}
-        />
       </Row>
       <Divider color="heroDivider" />
       <StatisticRow

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import type { SpendingLimits } from '../../types/api';
 import { formatCents } from '../../utils/money';
-import { Column, Divider, HeroCard, ProgressBar, Row, StatisticRow, Text } from '../common';
+import { Column, Divider, HeroCard, ProgressBar, StatisticRow, Text } from '../common';
 
 export const SpendingSummaryCard = ({ limits }: { limits: SpendingLimits }): JSX.Element => {
   const { topupCents, limitCents, remainingCents } = limits;
@@ -9,16 +9,11 @@ export const SpendingSummaryCard = ({ limits }: { limits: SpendingLimits }): JSX
     <HeroCard gap={16}>
       <Column gap={4}>
         <Text role="heading" variant="overline" color="onHeroSecondary">
-          Last 30 days
+          Added in the last 30 days
         </Text>
-        <Row accessible align="baseline" isWrapping>
-          <Text variant="display" color="onHero">
-            {formatCents(topupCents)}
-          </Text>
-          <Text variant="label" color="onHeroSecondary">
-            added
-          </Text>
-        </Row>
+        <Text variant="display" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
+          {formatCents(topupCents)}
+        </Text>
       </Column>
       {limitCents === null || remainingCents === null ? (
         <Divider color="heroDivider" />

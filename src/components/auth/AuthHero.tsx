@@ -5,7 +5,7 @@ import gradedCardImage from '../../assets/images/graded-card.jpg';
 import jerseyImage from '../../assets/images/jersey.jpg';
 import { GUTTER, radii, shadows } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
-import { Column, Logo, Text } from '../common';
+import { Column, Logo, Row, Text } from '../common';
 
 export const AUTH_HERO_HEIGHT = 204;
 const PICTURES_WIDTH = 220;
@@ -39,6 +39,21 @@ export const AuthHero = (): JSX.Element => {
   );
 };
 
+export const CompactAuthHero = (): JSX.Element => {
+  const styles = useStyles();
+  return (
+    <Row justify="space-between" style={styles.compactHero}>
+      <Logo color="onHero" />
+      <Text variant="label" color="onHero" align="right" maxFontSizeMultiplier={1}>
+        {'Big finds,\n'}
+        <Text variant="label" color="accent" maxFontSizeMultiplier={1}>
+          one spot at a time.
+        </Text>
+      </Text>
+    </Row>
+  );
+};
+
 const useStyles = createStylesHook(colors => ({
   hero: {
     minHeight: AUTH_HERO_HEIGHT,
@@ -46,6 +61,7 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: GUTTER,
     paddingBottom: 28,
   },
+  compactHero: { padding: GUTTER, paddingTop: 8 },
   pictures: {
     position: 'absolute',
     right: 14,

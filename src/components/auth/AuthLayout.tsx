@@ -1,11 +1,14 @@
 import { useEffect, useRef, type JSX, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, radii } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { ActionBar, Column, HeroSurface, OfflineBanner, Screen, Text } from '../common';
-import { AUTH_HERO_HEIGHT, AuthHero } from './AuthHero';
+import { AUTH_HERO_HEIGHT, AuthHero, CompactAuthHero } from './AuthHero';
+
+/** On a shorter screen the pictures would push fields out of view. */
+const MIN_FULL_HERO_SCREEN_HEIGHT = 760;
 
 interface AuthLayoutProps {
   title: string;
@@ -29,6 +32,7 @@ export const AuthLayout = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_SCREEN_HEIGHT;
   const backdropHeight = insets.top + AUTH_HERO_HEIGHT + radii.sheet;
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -49,7 +53,7 @@ export const AuthLayout = ({
         style={[styles.scrollView, { marginTop: insets.top }]}
         contentContainerStyle={styles.content}
       >
-        <AuthHero />
+        {isCompact ? <CompactAuthHero /> : <AuthHero />}
         <Column style={styles.sheet}>
           <Text role="heading" variant="title2">
             {title}
@@ -58,7 +62,7 @@ export const AuthLayout = ({
           {children}
         </Column>
       </ScrollView>
-      <ActionBar style={styles.actionBar}>
+      <ActionBar style={!isCompact && !isKeyboardVisible && styles.borderlessBar}>
         {mainAction}
         {!isKeyboardVisible && alternativeAction}
       </ActionBar>
@@ -74,10 +78,10 @@ const useStyles = createStylesHook(colors => ({
     flexGrow: 1,
     paddingTop: 22,
     paddingHorizontal: GUTTER,
-    paddingBottom: 4,
+    paddingBottom: 8,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  actionBar: { paddingTop: 8, borderTopWidth: 0, boxShadow: 'none' },
+  borderlessBar: { paddingTop: 8, borderTopWidth: 0, boxShadow: 'none' },
 }));

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { JSX } from 'react';
@@ -7,7 +8,7 @@ import { MarketplaceMenu } from '../../components/account/MarketplaceMenu';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { SignOutRow } from '../../components/account/SignOutRow';
 import { SuspensionNotice } from '../../components/account/SuspensionNotice';
-import { ListGroup, ListRow, Screen, ScrollContent } from '../../components/common';
+import { IconButton, ListGroup, ListRow, Screen, ScrollContent } from '../../components/common';
 import { TabHeader } from '../../components/navigation/Header';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
@@ -23,13 +24,21 @@ export const ProfileScreen = ({ navigation }: TabScreenProps<'Profile'>): JSX.El
     Promise.all([userQuery.refetch(), walletQuery.refetch()]);
   useRefetchOnReturn(refetchProfile);
 
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label="Edit handle"
+      onPress={() => navigation.navigate('EditHandle')}
+    />
+  );
+
   return (
     <Screen
-      header={<TabHeader title="Profile" />}
+      header={<TabHeader title="Profile" trailing={editButton} />}
       offlineMessage="Reconnect to change your settings."
     >
       <ScrollContent onRefresh={refetchProfile}>
-        <ProfileCard user={user} onEditHandle={() => navigation.navigate('EditHandle')} />
+        <ProfileCard user={user} />
         {user.suspensionReason !== null && <SuspensionNotice reason={user.suspensionReason} />}
         {user.selfExcludedUntil !== null && <BreakNotice endsAt={user.selfExcludedUntil} />}
         {user.isReviewer && user.suspensionReason === null && (
@@ -38,7 +47,7 @@ export const ProfileScreen = ({ navigation }: TabScreenProps<'Profile'>): JSX.El
               icon={ShieldCheck}
               tone="hero"
               title="Staff tools"
-              subtitle="Review Queue, payouts, disputes and members"
+              subtitle="Reviews, payouts and disputes"
               onPress={() => navigation.navigate('StaffHome')}
             />
           </ListGroup>

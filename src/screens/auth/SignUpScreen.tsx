@@ -23,6 +23,9 @@ export const SignUpScreen = ({ navigation }: StackScreenProps<'SignUp'>): JSX.El
     defaultValues: { email: '', password: '', dob: '', country: '' },
   });
   const { errors } = form.formState;
+  // An invalid text field takes the focus, which scrolls it into view. Other errors do not.
+  const shouldScrollToEnd =
+    Boolean(errors.country ?? errors.root) && !(errors.email ?? errors.password ?? errors.dob);
 
   const submitForm = useFormSubmit(form, async values => {
     const dob = parseBirthDate(values.dob) ?? values.dob;
@@ -34,8 +37,7 @@ export const SignUpScreen = ({ navigation }: StackScreenProps<'SignUp'>): JSX.El
     <AuthLayout
       title="Create your account"
       offlineMessage="Reconnect to create your account."
-      // The country options take no focus, so nothing else scrolls their error into view.
-      shouldScrollToEnd={errors.country !== undefined && Object.keys(errors).length === 1}
+      shouldScrollToEnd={shouldScrollToEnd}
       mainAction={
         <>
           <FormError control={form.control} />

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
+import type { Config } from '../../config.js';
 import { runTransaction } from '../../db/database.js';
 import { passwordResets, users } from '../../db/schema/accounts.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -41,8 +42,7 @@ export async function requestPasswordReset(
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const reset = {
-    emailHash: computeKeyedHash(config, email),
-    codeHash: computeKeyedHash(config, `${email} ${code}`),
+    ...hashResetCode(config, { email, code }),
     failedAttemptCount: 0,
     expiresAt: addMilliseconds(clock.getCurrentTime(), CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
@@ -60,9 +60,9 @@ export async function requestPasswordReset(
 /** Does not use up a correct code. */
 export async function verifyResetCode(
   { db, clock, config }: Dependencies,
-  { email, code }: ResetCodeInput,
+  input: ResetCodeInput,
 ): Promise<void> {
-  const codeHash = computeKeyedHash(config, `${email} ${code}`);
+  const { emailHash, codeHash } = hashResetCode(config, input);
   const { failedAttemptCount } = passwordResets;
   const isWrongCode = ne(passwordResets.codeHash, codeHash);
   // One statement compares and counts, so concurrent attempts cannot exceed the limit.
@@ -71,7 +71,7 @@ export async function verifyResetCode(
     .set({ failedAttemptCount: sql`${failedAttemptCount} + (${isWrongCode})::integer` })
     .where(
       and(
-        eq(passwordResets.emailHash, computeKeyedHash(config, email)),
+        eq(passwordResets.emailHash, emailHash),
         lt(failedAttemptCount, MAX_FAILED_ATTEMPT_COUNT),
         gt(passwordResets.expiresAt, clock.getCurrentTime()),
       ),
@@ -89,6 +89,7 @@ export async function resetPassword(
 ): Promise<void> {
   const { db, config } = dependencies;
   await verifyResetCode(dependencies, { email, code });
+  const { emailHash, codeHash } = hashResetCode(config, { email, code });
   const passwordHash = await hashPassword(password);
 
   await runTransaction(db, async tx => {
@@ -99,7 +100,7 @@ export async function resetPassword(
       .returning({ id: users.id });
     const { rowCount } = await tx
       .delete(passwordResets)
-      .where(eq(passwordResets.emailHash, computeKeyedHash(config, email)));
+      .where(and(eq(passwordResets.emailHash, emailHash), eq(passwordResets.codeHash, codeHash)));
     if (!user || rowCount === 0) {
       throw new InvalidResetCodeError();
     }
@@ -107,6 +108,16 @@ export async function resetPassword(
   });
   // Failed sign-ins with the forgotten password must not lock out the new one.
   await resetRateLimit(db, createSignInRateLimit(email, ipAddress));
+}
+
+function hashResetCode(
+  config: Config,
+  { email, code }: ResetCodeInput,
+): { emailHash: string; codeHash: string } {
+  return {
+    emailHash: computeKeyedHash(config, email),
+    codeHash: computeKeyedHash(config, `${email} ${code}`),
+  };
 }
 
 async function sendResetCode(

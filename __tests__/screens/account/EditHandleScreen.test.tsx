@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { buildUser } from '../../support/fixtures';
+import { createErrorResponse, mockRoute } from '../../support/mockApi';
+import { fillField, pressControl, renderTab } from '../../support/renderApp';
+
+async function submitHandle(handle: string) {
+  await renderTab('Profile');
+  await pressControl('Edit handle');
+  await fillField('Handle', handle);
+  await pressControl('Save handle');
+}
+
+it.each(['cardvault', ' @cardvault '])(
+  'shows @cardvault on Profile after saving %j',
+  async text => {
+    mockRoute('PATCH /me', ({ body }) => buildUser(body));
+
+    await submitHandle(text);
+
+    expect(await screen.findByText('@cardvault')).toBeOnTheScreen();
+  },
+);
+
+it('keeps a taken handle beside its message', async () => {
+  const message = 'That handle is taken.';
+  mockRoute('PATCH /me', createErrorResponse(409, 'handle_taken', message, { handle: message }));
+
+  await submitHandle('cardvault');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(message);
+  expect(screen.getByLabelText('Handle')).toHaveDisplayValue('cardvault');
+});

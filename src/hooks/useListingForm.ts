@@ -20,7 +20,7 @@ export interface ListingForm {
   /** The error of the photos, or a refusal that belongs to no field. */
   errorMessage: string | undefined;
   openStep: (step: ListingStep) => void;
-  /** Shows the errors of `steps` and opens the first step with one. Returns whether there was any. */
+  /** Shows the errors of `steps` and opens the first step with one. Returns whether one exists. */
   showFieldErrors: (fieldErrors: ListingFieldErrors, steps?: readonly ListingStep[]) => boolean;
   showServerError: (error: unknown) => void;
 }

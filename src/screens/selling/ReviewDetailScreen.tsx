@@ -21,10 +21,17 @@ export const ReviewDetailScreen = ({
 }: StackScreenProps<'ReviewDetail'>): JSX.Element => {
   const query = useGetListingReviewQuery(route.params.listingId);
 
-  const openNextListing = ({ nextListingId }: ListingReview): void =>
-    nextListingId === null
-      ? navigation.popTo('ReviewQueue')
-      : navigation.replace('ReviewDetail', { listingId: nextListingId });
+  const openNextListing = ({ nextListingId }: ListingReview): void => {
+    // The reviewer may have left while the decision was in flight.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (nextListingId === null) {
+      navigation.popTo('ReviewQueue');
+    } else {
+      navigation.replace('ReviewDetail', { listingId: nextListingId });
+    }
+  };
 
   return (
     <Screen

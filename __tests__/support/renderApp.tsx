@@ -74,4 +74,6 @@ afterEach(async () => {
   // Cache expiry timers would otherwise keep Jest running.
   stores.forEach(store => store.dispatch(api.util.resetApiState()));
   stores.clear();
+  // The store notifies its subscribers in the next frame, which must precede Jest's teardown.
+  await new Promise(requestAnimationFrame);
 });

@@ -7,7 +7,7 @@ const DEFAULT_INTERVAL_MS = 2_000;
 export function usePollingOptions(
   isEnabled = true,
   intervalMs = DEFAULT_INTERVAL_MS,
-): SubscriptionOptions {
+): Pick<SubscriptionOptions, 'pollingInterval' | 'skipPollingIfUnfocused'> {
   const isFocused = useIsFocused();
   return { pollingInterval: isEnabled && isFocused ? intervalMs : 0, skipPollingIfUnfocused: true };
 }

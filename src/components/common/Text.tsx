@@ -42,6 +42,6 @@ export const Text = ({
 
 const styles = StyleSheet.create({
   // Lets long text wrap inside a row instead of pushing its siblings off the screen.
-  text: { flexShrink: 1, includeFontPadding: false },
+  text: { flexShrink: 1, minWidth: 0, includeFontPadding: false },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -4,7 +4,7 @@ import { useIdempotencyKey } from './useIdempotencyKey';
 
 export const UNCONFIRMED_PAYMENT_TEXT = {
   title: "We couldn't confirm your payment",
-  message: "Retry to see whether it went through. You won't be charged twice.",
+  message: "Retry to complete it. If it already went through, you won't be charged again.",
 };
 
 /** `unconfirmed`: the request was sent, and whether the server took the payment is unknown. */

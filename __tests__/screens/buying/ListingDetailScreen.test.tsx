@@ -50,6 +50,17 @@ it.each([
   expect(getCurrentRoute()).toMatchObject({ name, params });
 });
 
+it.each([
+  ['Browse', 'Browse live listings', buildListing({ state: 'ended_unfilled', canBuy: false })],
+  ['Activity', 'Manage in My Listings', buildOwnListing()],
+])('returns to the %s tab from %s', async (tabName, buttonName, listing) => {
+  await renderListing(listing, { previousRoutes: [{ name: 'Tabs' }] });
+
+  await pressControl(buttonName);
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe(tabName));
+});
+
 it('opens Review Detail for a reviewer', async () => {
   await renderListing(buildListing(), { user: buildUser({ isReviewer: true }) });
 

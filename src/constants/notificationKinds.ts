@@ -40,12 +40,12 @@ interface NotificationKindDetails {
 export const NOTIFICATION_KIND_DETAILS: Record<NotificationKind, NotificationKindDetails> = {
   spots_purchased: { title: 'Spots confirmed', icon: Ticket, tone: 'primary', subject: 'listing' },
   listing_filled: {
-    title: 'Every spot is sold',
+    title: 'Listing filled',
     icon: Hourglass,
     tone: 'accent',
     subject: 'listing',
   },
-  draw_won: { title: 'You won!', icon: Trophy, tone: 'gold', subject: 'result' },
+  draw_won: { title: 'Your spot was picked', icon: Trophy, tone: 'gold', subject: 'result' },
   draw_lost: { title: 'The result is in', icon: Dices, tone: 'neutral', subject: 'result' },
   refund_issued: { title: 'Refunded in full', icon: RotateCcw, tone: 'success', subject: 'wallet' },
   listing_approved: {

@@ -26,7 +26,7 @@ describe('My Razzes', () => {
 
     await renderEntries([buildEntry({ spotNumbers })]);
 
-    expect(await screen.findByText('+43 more')).toBeOnTheScreen();
+    expect(await screen.findByText('+43')).toBeOnTheScreen();
   });
 
   it('marks a filled listing as pending', async () => {

@@ -38,9 +38,7 @@ export const EntrySpots = ({ entry }: { entry: Entry }): JSX.Element => {
           tone={status === 'active' || number === listing.winnerSpot ? 'gold' : 'neutral'}
         />
       ))}
-      {hiddenCount > 0 && (
-        <SpotNumber label={`+${formatInteger(hiddenCount)} more`} tone="neutral" />
-      )}
+      {hiddenCount > 0 && <SpotNumber label={`+${formatInteger(hiddenCount)}`} tone="neutral" />}
     </Row>
   );
 };

@@ -18,7 +18,7 @@ import {
 export const MemberCard = ({ member }: { member: Member }): JSX.Element => (
   <Card>
     <Row gap={12}>
-      <Avatar handle={member.handle} isLarge />
+      <Avatar handle={member.handle} />
       <Column gap={4} isFlexible>
         <Text role="heading" variant="title3">
           {formatHandle(member.handle)}

@@ -15,7 +15,7 @@ const QUEUES = [
     countName: 'listingCount',
     icon: ClipboardCheck,
     title: 'Review queue',
-    subtitle: 'Listings waiting to go live',
+    subtitle: 'Listings to approve',
   },
   {
     routeName: 'PayoutQueue',
@@ -53,7 +53,7 @@ export const QueueOverview = ({ counts }: { counts: QueueCounts }): JSX.Element 
           {totalCount > 0 ? formatCount(totalCount, 'item') : 'All clear'}
         </Text>
         <Text color="onHeroSecondary">
-          {totalCount > 0 ? 'Each queue starts with its oldest item.' : 'Every queue is empty.'}
+          {totalCount > 0 ? 'The oldest come first.' : 'Every queue is empty.'}
         </Text>
       </HeroCard>
       <ListGroup title="Queues">

@@ -223,7 +223,7 @@ export const screens: ScreenDefinition[] = [
     },
     states: {
       'page-failed': {
-        responses: { [CERTIFICATE_ROUTE]: buildCertificate({ verificationUrl: 'about:invalid' }) },
+        responses: { [CERTIFICATE_ROUTE]: buildCertificate({ verificationUrl: 'about:blank' }) },
       },
     },
   },

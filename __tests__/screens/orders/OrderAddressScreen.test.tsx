@@ -29,7 +29,7 @@ it('also saves the address for a member who has none', async () => {
 it('keeps the address off the profile when the member switches that off', async () => {
   await renderOrderForm('OrderAddress', buildOrder());
 
-  fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Use for future orders'), 'valueChange', false);
   await submitOrderForm('Save address', ADDRESS_ROUTE);
 
   expect(getRequests('PUT /me/address')).toEqual([]);

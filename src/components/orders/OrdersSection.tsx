@@ -39,6 +39,7 @@ export const OrdersSection = (): JSX.Element => {
         query={{ ...ordersQuery, refetch }}
         renderItem={({ item }) => <OrderCard order={item} />}
         emptyState={<NoOrders role={role} />}
+        contentContainerStyle={styles.list}
       />
     </>
   );
@@ -76,5 +77,6 @@ function appendCount(label: string, count: number | undefined, suffix: string): 
 }
 
 const styles = StyleSheet.create({
-  roles: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
+  roles: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },
+  list: { paddingTop: 4 },
 });

@@ -223,7 +223,8 @@ export const screens: ScreenDefinition[] = [
     },
     states: {
       'page-failed': {
-        responses: { [CERTIFICATE_ROUTE]: buildCertificate({ verificationUrl: 'about:blank' }) },
+        prepare: page => getText(page, "The page didn't load").waitFor(),
+        responses: { [CERTIFICATE_ROUTE]: buildCertificate({ verificationUrl: 'data:invalid' }) },
       },
     },
   },

@@ -6,7 +6,7 @@ import type { ListingPhase } from '../../hooks/useListingPhase';
 import { EmptyState, ScrollContent } from '../common';
 
 const CLOSING_REASONS: Partial<Record<ListingPhase, string>> = {
-  expired: 'Time ran out before it filled. Every spot is being refunded.',
+  expired: "Time is up. If it didn't fill in time, every spot is refunded.",
   ended_unfilled: 'Time ran out before it filled. Every spot was refunded.',
   sold_bin: 'Someone used Buy It Now. Every spot was refunded.',
   cancelled: 'It was cancelled. Every spot was refunded.',

@@ -50,10 +50,11 @@ function describePhase({
           'An independent random service is picking the winner. The result will appear here.',
       };
     case 'expired':
+      // A cached listing may have filled since it was loaded, so the outcome is not stated.
       return {
         icon: TimerOff,
-        title: 'Time ran out before it filled',
-        message: 'Every spot is being refunded in full.',
+        title: 'Time is up',
+        message: "If it didn't fill in time, every spot is refunded in full.",
       };
     case 'ended_unfilled':
       return { icon: TimerOff, title: 'Time ran out before it filled', message: refundText };

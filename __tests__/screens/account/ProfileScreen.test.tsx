@@ -6,7 +6,10 @@ import { getCurrentRoute, pressControl, renderTab } from '../../support/renderAp
 const renderProfile = (userOverrides = {}, device = {}) =>
   renderTab('Profile', undefined, { user: buildUser(userOverrides), device });
 
-const getEmailSwitch = () => screen.getByRole('switch', { name: 'Email updates' });
+const getEmailSwitch = () => screen.getByLabelText('Email updates');
+
+/** The native switch's state is `value` on iOS and `on` on Android. */
+const getSwitchValue = ({ props }) => props.value ?? props.on;
 
 async function signOut() {
   await pressControl('Sign out');
@@ -81,7 +84,7 @@ it('moves the email switch back when the change fails', async () => {
   fireEvent(getEmailSwitch(), 'valueChange', false);
   await screen.findByText('Something went wrong on our side.');
 
-  expect(getEmailSwitch()).toBeChecked();
+  expect(getSwitchValue(getEmailSwitch())).toBe(true);
 });
 
 it('revokes the session on sign-out', async () => {

@@ -8,6 +8,31 @@ import type { DeletionPreview } from '../../types/api';
 import { formatCount } from '../../utils/text';
 import { ListGroup, ListRow, Notice } from '../common';
 
+const BLOCKERS = [
+  {
+    countField: 'activeSpotCount',
+    noun: 'active spot',
+    icon: Grid2x2,
+    section: 'razzes',
+    explanation:
+      'A spot is active while it could still be refunded: until its listing closes unfilled, or the seller is paid.',
+  },
+  {
+    countField: 'openOrderCount',
+    noun: 'open order',
+    icon: Package,
+    section: 'orders',
+    explanation: 'An order is open until it is delivered or cancelled.',
+  },
+  {
+    countField: 'filledListingCount',
+    noun: 'full listing',
+    icon: Tag,
+    section: 'listings',
+    explanation: 'A full listing becomes an order once its winner is selected.',
+  },
+] as const;
+
 interface DeletionBlockersProps {
   preview: DeletionPreview;
   onOpenActivity: (section: ActivityTabParams['section']) => void;
@@ -25,33 +50,16 @@ export const DeletionBlockers = ({
       message="Money or an item is still on its way. Come back once these have finished."
     />
     <ListGroup title="Still in progress">
-      {preview.activeSpotCount > 0 && (
+      {BLOCKERS.filter(({ countField }) => preview[countField] > 0).map(blocker => (
         <ListRow
-          icon={Grid2x2}
+          key={blocker.countField}
+          icon={blocker.icon}
           tone="accent"
-          title={formatCount(preview.activeSpotCount, 'active spot')}
-          subtitle="A spot is active while it could still be refunded: until its listing closes unfilled, or the seller is paid."
-          onPress={() => onOpenActivity('razzes')}
+          title={formatCount(preview[blocker.countField], blocker.noun)}
+          subtitle={blocker.explanation}
+          onPress={() => onOpenActivity(blocker.section)}
         />
-      )}
-      {preview.openOrderCount > 0 && (
-        <ListRow
-          icon={Package}
-          tone="accent"
-          title={formatCount(preview.openOrderCount, 'open order')}
-          subtitle="An order is open until it is delivered or cancelled."
-          onPress={() => onOpenActivity('orders')}
-        />
-      )}
-      {preview.filledListingCount > 0 && (
-        <ListRow
-          icon={Tag}
-          tone="accent"
-          title={formatCount(preview.filledListingCount, 'full listing')}
-          subtitle="A full listing becomes an order once its winner is selected."
-          onPress={() => onOpenActivity('listings')}
-        />
-      )}
+      ))}
     </ListGroup>
   </>
 );

@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { beforeEach, expect, it } from 'vitest';
 import { runDueDraws } from '../../src/features/draws/run-draws.js';
+import { operations, resolveSchema } from '../http/openapi-operations.js';
 import {
   createLiveListing,
   createRange,
@@ -19,13 +19,7 @@ import {
 import { dependencies } from '../support/test-server.js';
 import { addFunds, createReviewer, createUser, PASSWORD } from '../support/users.js';
 
-const openApiDocument = JSON.parse(
-  readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
-);
-
-const GET_OPERATIONS = Object.entries(openApiDocument.paths)
-  .filter(([, operations]) => operations.get)
-  .map(([path, operations]) => ({ path, parameters: [], ...operations.get }));
+const GET_OPERATIONS = operations.filter(operation => operation.method === 'get');
 
 /** Values of the query parameters that have no enum to enumerate. */
 const QUERY_VALUES = { totalPriceCents: '5000', spotCount: '10', q: 'rookie' };
@@ -93,8 +87,7 @@ async function createCompletedSale() {
 /** Combines every id of the sale with every value of the operation's enum parameters. */
 function buildUrls({ path, parameters }) {
   const enumQueries = parameters.flatMap(({ name, schema }) => {
-    const schemaName = schema.$ref?.split('/').at(-1);
-    const values = (openApiDocument.components.schemas[schemaName] ?? schema).enum ?? [];
+    const values = resolveSchema(schema).enum ?? [];
     return values.map(value => ({ [name]: value }));
   });
   const paths = new Set(sale.ids.map(id => path.replace('{id}', id)));

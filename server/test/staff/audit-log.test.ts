@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import { createLiveListing } from '../support/listings.js';
-import { createDeliveredOrder, createDisputedOrder, decideDispute } from '../support/orders.js';
+import { createDisputedOrder, decideDispute } from '../support/orders.js';
+import { createPaidSeller, createPayout, releasePayout } from '../support/payments.js';
 import { listStaffActions } from '../support/staff.js';
-import { createReviewer, PASSWORD } from '../support/users.js';
+import { createReviewer } from '../support/users.js';
 
 it('lists listing decisions newest first, with actor, title and reason', async () => {
   const reviewer = await createReviewer();
@@ -35,13 +36,9 @@ it("describes a dispute decision by its order's listing", async () => {
 
 it('describes a payout decision by its member', async () => {
   const reviewer = await createReviewer();
-  const { seller } = await createDeliveredOrder();
-  await seller.client
-    .put('/wallet/payout-method')
-    .send({ email: 'pay@example.com', password: PASSWORD });
-  const { body: payout } = await seller.client.post('/wallet/payouts').send({ amount: 1_000 });
+  const seller = await createPaidSeller();
 
-  await reviewer.client.post(`/staff/payouts/${payout.id}/release`);
+  await releasePayout(reviewer, await createPayout(seller));
 
   const [action] = await listStaffActions(reviewer);
   expect(action).toMatchObject({ type: 'payout_released', member: { handle: seller.handle } });

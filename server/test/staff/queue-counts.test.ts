@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import { createDrawnListing, createPendingListing } from '../support/listings.js';
-import { createDeliveredOrder, createDisputedOrder, decideDispute } from '../support/orders.js';
+import { createDisputedOrder, decideDispute } from '../support/orders.js';
+import { createPaidSeller, createPayout } from '../support/payments.js';
 import { randomSource } from '../support/test-server.js';
-import { createReviewer, createUser, getJson, PASSWORD } from '../support/users.js';
+import { createReviewer, createUser, getJson } from '../support/users.js';
 
 const EMPTY_COUNTS = { listingCount: 0, payoutCount: 0, disputeCount: 0, failingDrawCount: 0 };
 
@@ -16,12 +17,7 @@ it('counts pending listings in both currencies', async () => {
 });
 
 it('counts a first payout', async () => {
-  const { seller } = await createDeliveredOrder();
-  await seller.client
-    .put('/wallet/payout-method')
-    .send({ email: 'pay@example.com', password: PASSWORD });
-
-  await seller.client.post('/wallet/payouts').send({ amount: 1_000 }).expect(200);
+  await createPayout(await createPaidSeller());
 
   expect(await getQueueCounts()).toEqual({ ...EMPTY_COUNTS, payoutCount: 1 });
 });

@@ -16,11 +16,7 @@ const REASON_PRESETS = [
 
 export const FailingDrawsScreen = (): JSX.Element => {
   const showSnackbar = useSnackbar();
-  const { pollingInterval, skipPollingIfUnfocused } = usePollingOptions();
-  const drawsQuery = useListFailingDrawsInfiniteQuery(undefined, {
-    pollingInterval,
-    skipPollingIfUnfocused,
-  });
+  const drawsQuery = useListFailingDrawsInfiniteQuery(undefined, usePollingOptions());
   const [retryDraw] = useRetryDrawMutation();
   const [cancelListing] = useCancelListingMutation();
   const [cancellingListingId, setCancellingListingId] = useState<string | null>(null);

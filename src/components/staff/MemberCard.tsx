@@ -20,7 +20,7 @@ export const MemberCard = ({ member }: { member: Member }): JSX.Element => (
     <Row gap={12}>
       <Avatar handle={member.handle} />
       <Column gap={4} isFlexible>
-        <Text role="heading" variant="title3">
+        <Text role="heading" variant="headline">
           {formatHandle(member.handle)}
         </Text>
         <Text variant="caption" color="textSecondary">

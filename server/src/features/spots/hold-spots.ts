@@ -7,6 +7,7 @@ import type { SessionUser } from '../../http/authentication.js';
 import { addMilliseconds, MINUTE_MS } from '../../utils/time.js';
 import { findListing } from '../listings/find-listing.js';
 import { assertVisible } from '../listings/permissions.js';
+import { lockWallet } from '../wallet/lock-wallets.js';
 import { extendHoldPeriod, truncateHoldPeriod } from './hold-cooldown.js';
 import type { ActiveHolds, HoldInput } from './schemas.js';
 import { assertCanBuySpots, SpotsTakenError } from './spot-rules.js';
@@ -98,6 +99,8 @@ export async function releaseHolds(
   assertVisible(await findListing(db, listingId), buyer);
   const scope = { listingId, userId: buyer.id, now: clock.getCurrentTime() };
   return runTransaction(db, async tx => {
+    // The buyer's own purchase may lock the same spots in another order. It holds this lock first.
+    await lockWallet(tx, buyer.id);
     await tx
       .update(spots)
       .set({ state: 'free', userId: null, heldUntil: null })

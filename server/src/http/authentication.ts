@@ -34,6 +34,11 @@ const sessionUserQuery = definePreparedQuery('select_session_user', db =>
     ),
 );
 
+/** A suspended reviewer keeps the flag but has none of its rights. */
+export function isActiveReviewer(user: SessionUser): boolean {
+  return user.isReviewer && user.suspensionReason === null;
+}
+
 export async function authenticateToken(
   { db, clock }: Dependencies,
   token: string,
@@ -58,7 +63,7 @@ export async function authorizeRequest(
   }
   const token = /^Bearer (.+)$/i.exec(authorizationHeader)?.[1] ?? '';
   const user = await authenticateToken(dependencies, token);
-  if (access === 'reviewer' && (!user.isReviewer || user.suspensionReason !== null)) {
+  if (access === 'reviewer' && !isActiveReviewer(user)) {
     throw new ApiError(403, 'reviewer_required', 'Only reviewers can do this.');
   }
   return user;

@@ -5,6 +5,7 @@ import {
   createPendingListing,
 } from '../support/listings.js';
 import { createRejectedListing } from '../support/review.js';
+import { suspendMember } from '../support/staff.js';
 import { createReviewer, createUser } from '../support/users.js';
 
 async function getListingStatus(viewer, listing) {
@@ -17,6 +18,13 @@ it.each([
   ['rejected', createRejectedListing],
 ])('hides a %s listing from other members', async (_state, createListing) => {
   expect(await getListingStatus(await createUser(), await createListing())).toBe(404);
+});
+
+it('hides a pending listing from a suspended reviewer', async () => {
+  const reviewer = await createReviewer();
+  await suspendMember(await createReviewer(), reviewer).expect(200);
+
+  expect(await getListingStatus(reviewer, await createPendingListing())).toBe(404);
 });
 
 it('shows a pending listing to a reviewer', async () => {

@@ -1,5 +1,5 @@
 import type { ListingRow } from '../../db/schema/listings.js';
-import type { SessionUser } from '../../http/authentication.js';
+import { isActiveReviewer, type SessionUser } from '../../http/authentication.js';
 import { ApiError, NotFoundError } from '../../http/errors.js';
 import { assertCanSpend } from '../accounts/restrictions.js';
 import { ListingStateError } from './listing-states.js';
@@ -9,7 +9,8 @@ export function assertVisible(
   listing: Pick<ListingRow, 'currency' | 'liveAt' | 'sellerId'>,
   user: SessionUser,
 ): void {
-  const isReadable = listing.liveAt !== null || listing.sellerId === user.id || user.isReviewer;
+  const isReadable =
+    listing.liveAt !== null || listing.sellerId === user.id || isActiveReviewer(user);
   if (listing.currency !== user.currency || !isReadable) {
     throw new NotFoundError('listing');
   }

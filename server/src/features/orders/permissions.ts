@@ -1,5 +1,5 @@
 import type { OrderRow } from '../../db/schema/orders.js';
-import type { SessionUser } from '../../http/authentication.js';
+import { isActiveReviewer, type SessionUser } from '../../http/authentication.js';
 import { ApiError, NotFoundError } from '../../http/errors.js';
 import type { OrderRecord } from './order-records.js';
 import type { OrderActions, OrderParty, OrderRole } from './schemas.js';
@@ -12,7 +12,7 @@ export function getOrderRole(order: OrderRow, user: SessionUser): OrderRole {
   if (user.id === order.sellerId) {
     return 'seller';
   }
-  if (user.isReviewer && user.suspensionReason === null) {
+  if (isActiveReviewer(user)) {
     return 'reviewer';
   }
   throw new NotFoundError('order');

@@ -23,6 +23,7 @@ import {
   shipOrder,
 } from '../support/orders.js';
 import { expectBalancedLedger } from '../support/races.js';
+import { createRejectedListing } from '../support/review.js';
 import { suspendMember } from '../support/staff.js';
 import { clock, db, dependencies, randomSource } from '../support/test-server.js';
 import {
@@ -121,6 +122,16 @@ it('erases the delivery email and transfer reference of a digital order', async 
   await deliverOrder(order);
 
   await deleteAccount(buyer).expect(204);
+
+  expect(await findTablesWithPersonalData()).toEqual([]);
+});
+
+it('keeps no rejection reason of a listing that the member deleted earlier', async () => {
+  const seller = await createIdentifiableUser();
+  const listing = await createRejectedListing({ seller, reason: 'The photo shows Maya Chen.' });
+  await seller.client.delete(`/listings/${listing.id}`).expect(204);
+
+  await deleteAccount(seller).expect(204);
 
   expect(await findTablesWithPersonalData()).toEqual([]);
 });

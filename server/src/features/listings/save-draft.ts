@@ -4,6 +4,7 @@ import { runIdempotentTransaction, type IdempotencyKey } from '../../db/idempote
 import { getSingleRow } from '../../db/rows.js';
 import { listings, type ListingRow } from '../../db/schema/listings.js';
 import { notifications } from '../../db/schema/notifications.js';
+import { staffActions } from '../../db/schema/staff-actions.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { SessionUser } from '../../http/authentication.js';
 import { UnauthenticatedError } from '../../http/errors.js';
@@ -87,6 +88,11 @@ export function deleteDraft(
       .update(notifications)
       .set({ listingId: null })
       .where(and(eq(notifications.userId, seller.id), eq(notifications.listingId, listingId)));
+    // A reason can name the seller, and their data deletion finds reasons only through the listing.
+    await tx
+      .update(staffActions)
+      .set({ reason: null })
+      .where(eq(staffActions.subjectId, listingId));
     await releasePhotos(tx, listing.photoUrls, clock.getCurrentTime());
   });
 }

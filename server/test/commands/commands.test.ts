@@ -1,9 +1,10 @@
 import { spawnSync } from 'node:child_process';
-import { expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { getDatabaseUrl } from '../../dev/postgres.js';
 import { wallets } from '../../src/db/schema/wallet.js';
-import { databaseUrl, db } from '../support/test-server.js';
-import { createUser, getJson } from '../support/users.js';
+import { connectPayPal, createUnconfirmedTopup } from '../support/payments.js';
+import { clock, databaseUrl, db } from '../support/test-server.js';
+import { createUser, getBalanceCents, getJson } from '../support/users.js';
 
 function runScript(scriptName: string, scriptArguments = [], DATABASE_URL = databaseUrl) {
   return spawnSync('npm', ['run', '--silent', scriptName, '--', ...scriptArguments], {
@@ -54,4 +55,35 @@ it('names DATABASE_URL when the connection fails', () => {
   const { stderr } = runScript('audit-ledger', [], getDatabaseUrl('spotlot_test_missing'));
 
   expect(stderr).toContain('The database at DATABASE_URL is unavailable');
+});
+
+describe('settle-transaction', () => {
+  let user;
+  let topup;
+
+  beforeEach(async () => {
+    // The command reads the system clock.
+    clock.setTime('2020-01-01T00:00:00Z');
+    user = await createUser();
+    topup = await createUnconfirmedTopup(await connectPayPal(), user);
+  });
+
+  it('lists the unconfirmed transactions when it has no arguments', () => {
+    expect(runScript('settle-transaction').stdout).toContain(
+      `${topup.id}  topup  $50.00 USD  since 2020-01-01T00:00:00.000Z`,
+    );
+  });
+
+  it('settles the named transaction', async () => {
+    runScript('settle-transaction', [topup.id, 'done']);
+
+    expect(await getBalanceCents(user)).toBe(5_000);
+  });
+
+  it('prints its usage for an unknown outcome', () => {
+    expect(runScript('settle-transaction', [topup.id, 'paid'])).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('Usage: npm run settle-transaction'),
+    });
+  });
 });

@@ -112,6 +112,20 @@ it.each([
   expect(await getBalanceCents(user)).toBe(0);
 });
 
+it.each([
+  ['49.99', 'failed'],
+  ['49.98', 'pending'],
+])('after a refund of %s, a 50.00 top-up captured as 49.99 is %s', async (refundValue, status) => {
+  const topup = await createApprovedTopup({ amount: { currency_code: 'USD', value: '49.99' } });
+  await visitReturnUrl(topup);
+  paypal.orders.refundCapture(topup.id, refundValue);
+
+  await reconcileTopupsAfter(1);
+
+  expect(await getTopup(user, topup)).toMatchObject({ status });
+  expect(await getBalanceCents(user)).toBe(0);
+});
+
 it('offers the new approval URL when PayPal needs the payer again', async () => {
   const topup = await createApprovedTopup();
   const links = [{ rel: 'payer-action', href: 'https://paypal.test/verify' }];

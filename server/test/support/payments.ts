@@ -29,6 +29,16 @@ export async function createPendingTopup(user, amount = 5_000) {
   return (await requestTopup(user, amount).expect(200)).body;
 }
 
+/** A 50.00 top-up whose order disappeared after its capture request got no response. */
+export async function createUnconfirmedTopup(paypal, user) {
+  const topup = await createPendingTopup(user);
+  paypal.orders.approveOrder(topup.id);
+  paypal.failNextRequest('captureOrder', 'disconnect');
+  await visitReturnUrl(topup).expect(200);
+  paypal.orders.expireOrder(topup.id);
+  return topup;
+}
+
 export function getTopup(user, topup) {
   return getJson(user, `/wallet/topups/${topup.id}`);
 }

@@ -6,6 +6,7 @@ import type { CapturedPayment, PaymentReversal } from '../../providers/payment-p
 import { formatCents } from '../../utils/format.js';
 import { createNotifications } from '../notifications/create-notifications.js';
 import { postLedgerEntries } from '../wallet/ledger.js';
+import { failTopup } from './fail-topup.js';
 import { findTopup, type TopupRecord } from './find-topup.js';
 
 interface ReversalInput {
@@ -16,16 +17,32 @@ interface ReversalInput {
 }
 
 /** Also credits a top-up that was recorded as failed: the capture proves that the member paid. */
-export async function creditTopup(
+export async function applyCapture(
   tx: Transaction,
   topup: TopupRecord,
-  { captureId, amountCents, currency }: CapturedPayment,
+  { captureId, amountCents, currency, reversals }: CapturedPayment,
 ): Promise<void> {
-  if (amountCents !== topup.amountCents || currency !== topup.currency) {
+  if (amountCents === topup.amountCents && currency === topup.currency) {
+    await creditTopup(tx, topup, captureId);
+    return;
+  }
+  const reversedCents = reversals.reduce((sum, reversal) => sum + reversal.amountCents, 0);
+  if (reversedCents < amountCents) {
     throw new Error(
       `Capture ${captureId} is ${amountCents} ${currency} cents; top-up ${topup.id} expects ${topup.amountCents} ${topup.currency} cents`,
     );
   }
+  if (topup.status === 'pending') {
+    await failTopup(tx, topup.id, 'declined', 'The payment had the wrong amount and was refunded.');
+  }
+}
+
+/** `captureId` is null when an operator confirmed the capture. */
+export async function creditTopup(
+  tx: Transaction,
+  topup: TopupRecord,
+  captureId: string | null,
+): Promise<void> {
   await postLedgerEntries(tx, [{ ...topup, status: 'done', failureMessage: null }]);
   await tx
     .update(topups)

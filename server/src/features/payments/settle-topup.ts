@@ -4,7 +4,7 @@ import { topups } from '../../db/schema/payments.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PaymentReversal, PaymentState } from '../../providers/payment-provider.js';
 import { captureIfApproved } from './capture-payment.js';
-import { creditTopup, reverseCredit } from './credit-topup.js';
+import { applyCapture, reverseCredit } from './credit-topup.js';
 import { failTopup } from './fail-topup.js';
 import { findTopup, type TopupRecord } from './find-topup.js';
 import { updateTopup } from './update-topup.js';
@@ -54,7 +54,7 @@ async function applyPaymentState(
   payment: PaymentState,
 ): Promise<void> {
   if (payment.status === 'captured' && topup.status !== 'done') {
-    await creditTopup(tx, topup, payment);
+    await applyCapture(tx, topup, payment);
     return;
   }
   if (topup.status !== 'pending') {

@@ -7,7 +7,7 @@ import { lockPayout, type PayoutRecord } from './find-payout.js';
 import { failPayout } from './finish-payout.js';
 
 /** One day less than the provider recognises a repeated request. */
-const RESEND_WINDOW_MS = 29 * DAY_MS;
+export const RESEND_WINDOW_MS = 29 * DAY_MS;
 
 export async function sendPayout(dependencies: Dependencies, payout: PayoutRecord): Promise<void> {
   const { db, clock, paymentProvider, logger } = dependencies;

@@ -22,7 +22,7 @@ function buildBundle(platform) {
     '--entry-file': 'index.js',
     '--bundle-output': bundlePath,
     '--sourcemap-output': `${bundlePath}.map`,
-    '--sourcemap-sources-root': PROJECT_DIRECTORY,
+    '--assets-dest': path.join(OUTPUT_DIRECTORY, platform),
   };
   const cliPath = path.join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js');
   execFileSync(process.execPath, [cliPath, 'bundle', ...Object.entries(options).flat()], {
@@ -55,7 +55,9 @@ function compileBytecode(bundlePath) {
 function checkBundle(platform) {
   const bundlePath = buildBundle(platform);
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const forbiddenSources = sources.filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
+  const forbiddenSources = sources
+    .map(source => path.relative(PROJECT_DIRECTORY, source).replaceAll(path.sep, '/'))
+    .filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
   }

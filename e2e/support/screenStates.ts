@@ -67,7 +67,12 @@ function getCommonStates({ responses = {} }: ScreenDefinition) {
     error: { uniformResponse: SERVER_ERROR, prepare: undefined },
     'offline-uncached': { uniformResponse: NETWORK_FAILURE, prepare: undefined },
   };
-  return { populated: {}, offline: { isOffline: true }, ...(loadsData && statesWithoutData) };
+  return {
+    populated: {},
+    offline: { isOffline: true },
+    'large-text': { hasLargeText: true },
+    ...(loadsData && statesWithoutData),
+  };
 }
 
 /** Opens a screen state in the preview, with the API's responses supplied by the state. */
@@ -87,7 +92,26 @@ export async function showScreenState(page: Page, state) {
   await state.prepare?.(page);
   await page.context().setOffline(state.isOffline === true);
   await waitForStablePage(page);
+  if (state.hasLargeText) {
+    await enlargeText(page);
+  }
   expect(pageErrors).toEqual([]);
+}
+
+/** Approximates a phone's 130% text size, which react-native-web does not implement. */
+function enlargeText(page: Page) {
+  return page.evaluate(() => {
+    const TEXT_SCALE = 1.3;
+    const elements = [...document.querySelectorAll('[dir=auto], [dir=auto] span')];
+    const sizes = elements.map(element => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return {
+        fontSize: `calc(${fontSize} * ${TEXT_SCALE})`,
+        lineHeight: `calc(${lineHeight} * ${TEXT_SCALE})`,
+      };
+    });
+    elements.forEach((element, index) => Object.assign(element.style, sizes[index]));
+  });
 }
 
 /** Resolves once the document has stopped changing. */

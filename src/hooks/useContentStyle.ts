@@ -10,7 +10,8 @@ export function useContentStyle(): ViewStyle {
   return {
     flexGrow: 1,
     gap: 12,
-    padding: GUTTER,
+    paddingTop: GUTTER,
+    paddingHorizontal: GUTTER,
     paddingBottom: GUTTER + Math.max(insets.bottom, SELL_BUTTON_OVERLAP),
   };
 }

@@ -7,13 +7,13 @@ import type { Address, Country } from '../../types/api';
 import {
   Card,
   DetailRow,
+  FormLayout,
   FormTextField,
   Notice,
   RadioGroup,
   Row,
   type TextFieldProps,
 } from '../common';
-import { FormLayout } from './FormLayout';
 
 type AddressValues = Required<Address>;
 type FieldName = Exclude<keyof AddressValues, 'country'>;

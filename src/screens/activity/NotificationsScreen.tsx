@@ -1,9 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { JSX } from 'react';
-import { EmptyState, Screen, TextButton } from '../../components/common';
+import { DayGroupedList, EmptyState, Screen, TextButton } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
-import { DayGroupedList } from '../../components/wallet/DayGroupedList';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOpenNotification } from '../../hooks/useOpenNotification';

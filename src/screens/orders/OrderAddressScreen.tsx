@@ -5,6 +5,7 @@ import {
   Card,
   Divider,
   FormEmailField,
+  FormLayout,
   ListGroup,
   Notice,
   QueryView,
@@ -14,7 +15,6 @@ import {
 import { ListingRow } from '../../components/listings/ListingRow';
 import { StackHeader } from '../../components/navigation/Header';
 import { AddressForm } from '../../components/orders/AddressForm';
-import { FormLayout } from '../../components/orders/FormLayout';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import type { StackScreenProps } from '../../navigation/types';
 import {

@@ -5,13 +5,13 @@ import {
   Card,
   Column,
   Divider,
+  FormLayout,
   FormTextField,
   QueryView,
   Screen,
   Text,
 } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
-import { FormLayout } from '../../components/orders/FormLayout';
 import { OrderSummary } from '../../components/orders/OrderSummary';
 import { StarPicker } from '../../components/orders/StarPicker';
 import type { StackScreenProps } from '../../navigation/types';

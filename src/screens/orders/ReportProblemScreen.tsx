@@ -3,6 +3,7 @@ import type { JSX } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import {
   Card,
+  FormLayout,
   FormTextField,
   Notice,
   QueryView,
@@ -10,7 +11,6 @@ import {
   Screen,
 } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
-import { FormLayout } from '../../components/orders/FormLayout';
 import { OrderSummary } from '../../components/orders/OrderSummary';
 import { DISPUTE_CATEGORY_LABELS } from '../../constants/orderLabels';
 import type { StackScreenProps } from '../../navigation/types';

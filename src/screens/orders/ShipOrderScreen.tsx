@@ -4,6 +4,7 @@ import type { JSX } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
 import {
   Card,
+  FormLayout,
   FormTextField,
   Notice,
   QueryView,
@@ -13,7 +14,6 @@ import {
 import { ListingRow } from '../../components/listings/ListingRow';
 import { StackHeader } from '../../components/navigation/Header';
 import { DestinationCard } from '../../components/orders/DestinationCard';
-import { FormLayout } from '../../components/orders/FormLayout';
 import { CARRIER_LABELS } from '../../constants/orderLabels';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import type { StackScreenProps } from '../../navigation/types';

@@ -1,8 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { JSX } from 'react';
-import { EmptyState, Screen } from '../../components/common';
+import { DayGroupedList, EmptyState, Screen } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
-import { DayGroupedList } from '../../components/wallet/DayGroupedList';
 import { TransactionRow } from '../../components/wallet/TransactionRow';
 import type { StackScreenProps } from '../../navigation/types';
 import { useListMemberTransactionsInfiniteQuery } from '../../services/staffApi';

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import {
   Card,
   FormEmailField,
+  FormLayout,
   FormPasswordField,
   ListGroup,
   ListRow,
@@ -12,7 +13,6 @@ import {
   Screen,
 } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
-import { FormLayout } from '../../components/orders/FormLayout';
 import { useGetWalletQuery, useSetPayoutMethodMutation } from '../../services/walletApi';
 
 export const PayoutMethodScreen = (): JSX.Element => {

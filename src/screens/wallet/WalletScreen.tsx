@@ -1,8 +1,13 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { JSX } from 'react';
-import { CardsSkeleton, EmptyState, QueryView, Screen } from '../../components/common';
+import {
+  CardsSkeleton,
+  DayGroupedList,
+  EmptyState,
+  QueryView,
+  Screen,
+} from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
-import { DayGroupedList } from '../../components/wallet/DayGroupedList';
 import { TransactionRow } from '../../components/wallet/TransactionRow';
 import { WalletSummary } from '../../components/wallet/WalletSummary';
 import { usePollingOptions } from '../../hooks/usePollingOptions';

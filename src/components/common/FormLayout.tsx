@@ -4,7 +4,11 @@ import { useEffect, useState, type JSX, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { ActionBar, Button, ConfirmDialog, FormError, ScrollContent } from '../common';
+import { ActionBar } from './ActionBar';
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { FormError } from './ErrorNotice';
+import { ScrollContent } from './ScrollContent';
 
 interface FormLayoutProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;

@@ -5,16 +5,12 @@ import { createStylesHook } from '../../hooks/useColors';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate, formatDay } from '../../utils/time';
-import {
-  Divider,
-  ErrorState,
-  ListSkeleton,
-  mergePages,
-  PagedList,
-  ScrollContent,
-  Text,
-  type PagedQueryState,
-} from '../common';
+import { Divider } from './Divider';
+import { ErrorState } from './ErrorState';
+import { mergePages, PagedList, type PagedQueryState } from './PagedList';
+import { ScrollContent } from './ScrollContent';
+import { ListSkeleton } from './Skeleton';
+import { Text } from './Text';
 
 interface DayGroupedListProps<Item> {
   query: PagedQueryState<Item>;

@@ -42,6 +42,11 @@ export async function insertBulkListings(
   { sellerId, listingCount, now }: { sellerId: string; listingCount: number; now: Date },
 ) {
   await pool.query(INSERT_LISTINGS_SQL, [sellerId, listingCount, now]);
-  await pool.query(INDEX_LISTINGS_SQL);
+  await indexBulkListings(pool);
   await pool.query('vacuum analyze listings, search_documents, search_words');
+}
+
+/** Makes every live listing searchable. Their text must be lower-case words without punctuation. */
+export async function indexBulkListings(pool: pg.Pool) {
+  await pool.query(INDEX_LISTINGS_SQL);
 }

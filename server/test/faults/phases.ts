@@ -6,8 +6,8 @@ import { Cluster, INSTANCE_NAMES } from './cluster.js';
 import { queryRows, type Context } from './context.js';
 import { expireLeases, hasDueWork } from './due-work.js';
 import { History } from './history.js';
+import { TRAFFIC_SETTINGS } from './instance-faults.js';
 import { SeededRandom } from './seeded-random.js';
-import { TRAFFIC_SETTINGS } from './traffic.js';
 
 const MEMBERS_PER_COUNTRY = 8;
 const RECOVERY_TIMEOUT_MS = 120_000;

@@ -12,19 +12,15 @@ import { advanceOrder } from './actions/orders.js';
 import { decidePayout, returnPayout, withdrawEarnings } from './actions/payouts.js';
 import { buySpots } from './actions/spots.js';
 import { addFunds, reverseTopup } from './actions/topups.js';
-import { INSTANCE_NAMES } from './cluster.js';
 import type { Context } from './context.js';
 import { expireLeases } from './due-work.js';
+import { injectInstanceFault } from './instance-faults.js';
 import { countOutcomes } from './outcomes.js';
 import { SeededRandom } from './seeded-random.js';
 import { FAULTS_OPERATION_COUNT, TRAFFIC_TIMEOUT_MS } from './settings.js';
 
 const CLIENT_COUNT = 16;
 const POLL_INTERVAL_MS = 500;
-const TERMINATIONS_PER_KILL = 3;
-
-/** An unanswered request would otherwise occupy a client for 10 seconds. */
-export const TRAFFIC_SETTINGS = { PAYPAL_TIMEOUT_MS: '1000' };
 
 type Action = (context: Context) => Promise<void>;
 
@@ -76,7 +72,7 @@ export async function runTraffic(context: Context): Promise<Record<string, numbe
   const loops = [
     repeatAction('progress', checkProgress),
     repeatAction('leases', () => setTimeout(POLL_INTERVAL_MS, context).then(expireLeases)),
-    repeatAction('instances', injectInstanceFaults),
+    repeatAction('instances', injectInstanceFault),
     ...Array.from({ length: CLIENT_COUNT }, (_, index) =>
       repeatAction(`client ${index}`, runRandomAction),
     ),
@@ -99,16 +95,4 @@ function createListingAction(
       await action(context, listing);
     }
   };
-}
-
-async function injectInstanceFaults({ cluster, random }: Context): Promise<void> {
-  const waitRandomDelay = () => setTimeout(random.generateInteger(300, 1_500));
-  for (let index = 0; index < TERMINATIONS_PER_KILL; index += 1) {
-    await waitRandomDelay();
-    await cluster.terminateConnections(random.selectItem(INSTANCE_NAMES));
-  }
-  await waitRandomDelay();
-  const name = random.selectItem(INSTANCE_NAMES);
-  await cluster.stopInstance(name, 'SIGKILL');
-  await cluster.startInstance(name, TRAFFIC_SETTINGS);
 }

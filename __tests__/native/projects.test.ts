@@ -14,3 +14,15 @@ it.each(Object.values(fonts))('links the font %s into both native projects', fon
   expect(releasePlist).toContain(`${fontName}.ttf`);
   expect(readdirSync('android/app/src/main/assets/fonts')).toContain(`${fontName}.ttf`);
 });
+
+it('compiles the scene delegate that Info.plist names', () => {
+  const [, className] = /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/.exec(releasePlist);
+
+  expect(readFileSync('ios/Spotlot.xcodeproj/project.pbxproj', 'utf8')).toContain(
+    `/* ${className}.swift in Sources */,`,
+  );
+});
+
+it("allows the navigator's statusBarStyle option on iOS", () => {
+  expect(releasePlist).toMatch(/UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/);
+});

@@ -61,3 +61,8 @@ body,
   flex: 1;
   border: 0;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

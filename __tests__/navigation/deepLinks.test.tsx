@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { navigationRef } from '../../src/navigation/stack';
-import { buildUser } from '../support/fixtures';
+import { buildListing, buildUser } from '../support/fixtures';
 import { mockRoute } from '../support/mockApi';
 import { fillField, getCurrentRoute, pressControl, renderApp } from '../support/renderApp';
 
@@ -53,6 +53,17 @@ it('opens a link once the member has signed in', async () => {
   await pressControl('Sign in');
 
   await waitFor(() => expect(getStackNames()).toEqual(['Tabs', 'ListingDetail']));
+});
+
+it('does not reopen the launch link after an error on its screen', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  Linking.getInitialURL.mockResolvedValue(`spotlot://listings/${ID}`);
+  mockRoute(`GET /listings/${ID}`, buildListing({ seller: null }));
+  await renderApp();
+
+  await pressControl('Restart Spotlot');
+
+  expect(getStackNames()).toEqual(['Tabs']);
 });
 
 it.each(['spotlot://wallet', 'spotlot://listings/..%2Fme', 'spotlot://listings/%'])(

@@ -2,7 +2,6 @@ import { useEffect, useState, type JSX, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider as StoreProvider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
-import { ErrorBoundary } from '../components/navigation/ErrorBoundary';
 import { createStore } from '../store/createStore';
 import { monitorConnection } from '../store/monitorConnection';
 import { CurrentUserProvider } from './CurrentUserContext';
@@ -25,9 +24,7 @@ export const AppProviders = ({ environment, children }: AppProvidersProps): JSX.
         <PersistGate persistor={persistor}>
           <GestureHandlerRootView>
             <CurrentUserProvider>
-              <SnackbarProvider>
-                <ErrorBoundary>{children}</ErrorBoundary>
-              </SnackbarProvider>
+              <SnackbarProvider>{children}</SnackbarProvider>
             </CurrentUserProvider>
           </GestureHandlerRootView>
         </PersistGate>

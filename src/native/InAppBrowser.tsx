@@ -10,6 +10,12 @@ export const InAppBrowser = ({ url, onLoad, onError }: InAppBrowserProps): JSX.E
     incognito
     onLoad={onLoad}
     onError={onError}
+    // A 4xx page stays, because it can be a challenge that the member has to complete.
+    onHttpError={({ nativeEvent: { statusCode } }) => {
+      if (statusCode >= 500) {
+        onError();
+      }
+    }}
     onContentProcessDidTerminate={onError}
     onRenderProcessGone={onError}
     // Otherwise a popup replaces the page on iOS and opens invisibly on Android.

@@ -1,10 +1,13 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { addEventListener } from '@react-native-community/netinfo';
+import NetInfo from '@react-native-community/netinfo';
 import { getModel, getSystemName, getSystemVersion, getVersion } from 'react-native-device-info';
 import type { DeviceServices } from '../types/device';
 import { DateTimePicker } from './DateTimePicker';
 import { InAppBrowser } from './InAppBrowser';
 import { photoPicker } from './photoPicker';
+
+// The app reads only `isConnected`. By default, NetInfo also polls a Google address on iOS.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const deviceServices: DeviceServices = {
   storage: createAsyncStorage('spotlot'),
@@ -18,5 +21,5 @@ export const deviceServices: DeviceServices = {
     appVersion: getVersion(),
   }),
   subscribeToConnectivity: listener =>
-    addEventListener(state => listener(state.isConnected !== false)),
+    NetInfo.addEventListener(state => listener(state.isConnected !== false)),
 };

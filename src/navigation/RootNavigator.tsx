@@ -1,4 +1,5 @@
 import { useContext, type JSX } from 'react';
+import { useColorScheme } from 'react-native';
 import { CurrentUserContext } from '../contexts/CurrentUserContext';
 import { accountRoutes, helpRoutes } from '../screens/account/routes';
 import { activityRoutes } from '../screens/activity/routes';
@@ -14,8 +15,9 @@ import { TabNavigator } from './TabNavigator';
 
 export const RootNavigator = (): JSX.Element => {
   const user = useContext(CurrentUserContext);
+  const statusBarStyle = useColorScheme() === 'dark' ? 'light' : 'dark';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
       {user ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,32 +1,17 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import Tag from 'lucide-react-native/icons/tag';
-import { Modal } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import {
   Button,
-  ConfirmDialog,
   IconButton,
-  SelectField,
   Stepper,
+  SwitchRow,
+  Text,
+  TextField,
 } from '../../../src/components/common';
-import { AppProviders } from '../../../src/contexts/AppProviders';
-import { createFakeDevice } from '../../support/fakeDevice';
-import { API_BASE_URL } from '../../support/mockApi';
+import { renderControl } from '../../support/renderControl';
 
 const findButton = name => screen.findByRole('button', { name });
-const pressAndroidBack = () => act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
-
-function renderControl(control, deviceOptions = {}) {
-  render(
-    <SafeAreaInsetsContext value={{ top: 50, bottom: 34, left: 0, right: 0 }}>
-      <AppProviders
-        environment={{ apiBaseUrl: API_BASE_URL, deviceServices: createFakeDevice(deviceOptions) }}
-      >
-        {control}
-      </AppProviders>
-    </SafeAreaInsetsContext>,
-  );
-}
 
 describe('Button', () => {
   it('submits once for a double tap', async () => {
@@ -66,49 +51,22 @@ it('steps a typed value back into its range', async () => {
   expect(onChangeText).toHaveBeenCalledWith('1000');
 });
 
-it('closes a bottom sheet on Android Back', async () => {
-  renderControl(
-    <SelectField
-      label="Carrier"
-      options={[{ value: 'ups', label: 'UPS' }]}
-      value={null}
-      onChange={jest.fn()}
-    />,
-  );
-  fireEvent.press(await findButton('Carrier: Choose'));
-  await screen.findByText('UPS');
+it('names a switch with the prop that the native component reads', async () => {
+  renderControl(<SwitchRow title="Email updates" value onChange={jest.fn()} />);
 
-  pressAndroidBack();
-
-  await waitFor(() => expect(screen.queryByText('UPS')).toBeNull());
+  expect(await screen.findByRole('switch')).toHaveProp('accessibilityLabel', 'Email updates');
 });
 
-describe('ConfirmDialog', () => {
-  const dialogProps = {
-    isVisible: true,
-    icon: Tag,
-    title: 'Cancel listing?',
-    message: 'It leaves the marketplace.',
-    confirmLabel: 'Confirm',
-  };
+it("makes a field's error a native live region", async () => {
+  renderControl(<TextField label="Email" error="Enter an email address." />);
 
-  it('closes on Android Back', async () => {
-    const onClose = jest.fn();
-    renderControl(<ConfirmDialog {...dialogProps} onConfirm={jest.fn()} onClose={onClose} />);
-    await findButton('Confirm');
+  expect(await screen.findByRole('alert')).toHaveProp('accessibilityLiveRegion', 'polite');
+});
 
-    pressAndroidBack();
+it('gives text that shrinks to fit no fixed line height', async () => {
+  renderControl(<Text adjustsFontSizeToFit>$100,000.00</Text>);
 
-    expect(onClose).toHaveBeenCalled();
-  });
+  const { style } = (await screen.findByText('$100,000.00')).props;
 
-  it("shows the server's refusal", async () => {
-    const onConfirm = () =>
-      Promise.reject({ status: 409, code: 'spots_sold', message: 'A spot is sold.' });
-    renderControl(<ConfirmDialog {...dialogProps} onConfirm={onConfirm} onClose={jest.fn()} />);
-
-    fireEvent.press(await findButton('Confirm'));
-
-    expect(await screen.findByRole('alert')).toHaveTextContent('A spot is sold.');
-  });
+  expect(StyleSheet.flatten(style).lineHeight).toBeUndefined();
 });

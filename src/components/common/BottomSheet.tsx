@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { JSX, ReactNode, RefObject } from 'react';
-import { Platform, ScrollView, useWindowDimensions } from 'react-native';
+import { Keyboard, Platform, ScrollView, useWindowDimensions } from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, radii } from '../../config/theme';
@@ -22,11 +23,13 @@ export interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** As tall as its content, up to the height of the screen. Android Back closes it. */
+/** As tall as its content, up to the height of the screen. It dismisses the keyboard. */
 export const BottomSheet = ({ ref, title, onClosed, children }: BottomSheetProps): JSX.Element => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - GUTTER;
+  const isScreenFocused = useIsFocused();
+  const closeSheet = (): void => ref.current?.close();
 
   return (
     <RawBottomSheet
@@ -36,6 +39,7 @@ export const BottomSheet = ({ ref, title, onClosed, children }: BottomSheetProps
       // The library animates a fixed height. The modal's own fade replaces that animation.
       openDuration={0}
       closeDuration={0}
+      onOpen={() => Keyboard.dismiss()}
       onClose={Platform.OS === 'ios' ? undefined : onClosed}
       customModalProps={{
         animationType: 'fade',
@@ -43,7 +47,10 @@ export const BottomSheet = ({ ref, title, onClosed, children }: BottomSheetProps
         navigationBarTranslucent: true,
         'aria-label': title,
         onDismiss: Platform.OS === 'ios' ? onClosed : undefined,
+        // A link can open another screen while the sheet is open.
+        ...(!isScreenFocused && { visible: false }),
       }}
+      customAvoidingViewProps={{ collapsable: false, onAccessibilityEscape: closeSheet }}
       customStyles={{
         wrapper: styles.scrim,
         draggableIcon: styles.handle,
@@ -54,7 +61,7 @@ export const BottomSheet = ({ ref, title, onClosed, children }: BottomSheetProps
         <Text role="heading" variant="title3">
           {title}
         </Text>
-        <IconButton icon={X} label="Close" size={32} onPress={() => ref.current?.close()} />
+        <IconButton icon={X} label="Close" size={32} onPress={closeSheet} />
       </Row>
       <ScrollView
         keyboardShouldPersistTaps="handled"

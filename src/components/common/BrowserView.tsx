@@ -37,7 +37,8 @@ export const BrowserView = ({ url, failureMessage }: BrowserViewProps): JSX.Elem
     <Column isFlexible>
       <InAppBrowser
         url={url}
-        onLoad={() => setStatus('loaded')}
+        // A page with an HTTP error finishes loading after it has reported the error.
+        onLoad={() => setStatus(current => (current === 'loading' ? 'loaded' : current))}
         onError={() => setStatus('failed')}
       />
       {status === 'loading' && (

@@ -14,6 +14,7 @@ interface Appearance {
   content: ColorName;
   isOutlined?: boolean;
   isRaised?: boolean;
+  isOnHero?: boolean;
 }
 
 const APPEARANCES = {
@@ -22,12 +23,13 @@ const APPEARANCES = {
   soft: { fill: 'primarySoft', content: 'primary' },
   danger: { fill: 'danger', content: 'onPrimary' },
   dangerOutlined: { fill: 'transparent', content: 'danger', isOutlined: true },
-  gold: { fill: 'accent', content: 'onAccent' },
-  onHero: { fill: 'heroFill', content: 'onHero' },
-  onHeroOutlined: { fill: 'transparent', content: 'onHero', isOutlined: true },
+  gold: { fill: 'accent', content: 'onAccent', isOnHero: true },
+  onHero: { fill: 'heroFill', content: 'onHero', isOnHero: true },
+  onHeroOutlined: { fill: 'transparent', content: 'onHero', isOutlined: true, isOnHero: true },
 } satisfies Record<string, Appearance>;
 
 const DISABLED_APPEARANCE: Appearance = { fill: 'surfaceMuted', content: 'textSecondary' };
+const DISABLED_HERO_APPEARANCE: Appearance = { fill: 'heroFill', content: 'onHeroSecondary' };
 
 export interface ButtonProps {
   label: string;
@@ -52,7 +54,7 @@ export const Button = (props: ButtonProps): JSX.Element => {
   const colors = useColors();
   const isBlockedOffline = useIsOffline() && props.requiresConnection === true;
   const isDisabled = props.isDisabled === true || isBlockedOffline;
-  const appearance: Appearance = isDisabled ? DISABLED_APPEARANCE : APPEARANCES[variant];
+  const appearance = getAppearance(APPEARANCES[variant], isDisabled);
   const { content } = appearance;
   const [isBusy, setIsBusy] = useState(false);
   // A ref as well as state, because a second tap can arrive before the next render.
@@ -107,6 +109,13 @@ export const Button = (props: ButtonProps): JSX.Element => {
     </Touchable>
   );
 };
+
+function getAppearance(enabledAppearance: Appearance, isDisabled: boolean): Appearance {
+  if (!isDisabled) {
+    return enabledAppearance;
+  }
+  return enabledAppearance.isOnHero ? DISABLED_HERO_APPEARANCE : DISABLED_APPEARANCE;
+}
 
 const styles = StyleSheet.create({
   button: {

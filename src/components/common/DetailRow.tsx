@@ -28,5 +28,5 @@ export const DetailRow = ({
 );
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 0, maxWidth: '60%' },
+  label: { flexShrink: 0, maxWidth: '66%' },
 });

@@ -1,4 +1,5 @@
-import type { JSX, ReactNode } from 'react';
+import type { JSX, ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -14,14 +15,15 @@ export interface FieldProps {
 
 /** The label above a control, and the error or hint below it. */
 export const Field = ({
+  ref,
   label,
   isLabelHidden,
   hint,
   error,
   isFlexible,
   children,
-}: FieldProps & { children: ReactNode }): JSX.Element => (
-  <Column gap={6} isFlexible={isFlexible}>
+}: FieldProps & { ref?: Ref<View>; children: ReactNode }): JSX.Element => (
+  <Column ref={ref} gap={6} isFlexible={isFlexible}>
     {!isLabelHidden && <Text variant="label">{label}</Text>}
     {children}
     {error !== undefined && (

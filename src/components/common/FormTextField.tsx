@@ -84,6 +84,8 @@ export const FormAmountField = <Values extends FieldValues>(
       </Text>
     }
     keyboardType="decimal-pad"
+    // The iOS number pads have no return key, and get a Done bar only with this.
+    returnKeyType="done"
     placeholder="0.00"
     rules={{ validate: validateAmount }}
     {...props}

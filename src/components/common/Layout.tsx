@@ -1,8 +1,9 @@
-import type { JSX } from 'react';
+import type { JSX, Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import type { Spacing } from '../../config/theme';
 
 export interface LayoutProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: Spacing;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

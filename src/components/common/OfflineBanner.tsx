@@ -15,7 +15,7 @@ interface OfflineBannerProps {
 }
 
 export const OfflineBanner = ({
-  message = 'Showing saved lists. Buying is paused.',
+  message = 'Reconnect to buy or see the latest.',
   style,
 }: OfflineBannerProps): JSX.Element | null => {
   const dispatch = useAppDispatch();
@@ -24,7 +24,8 @@ export const OfflineBanner = ({
     return null;
   }
   return (
-    <View aria-live="polite" style={style}>
+    // A flattened view would lose its live region.
+    <View aria-live="polite" collapsable={false} style={style}>
       <Notice
         tone="accent"
         icon={WifiOff}

@@ -40,7 +40,7 @@ export const PagedList = <Item extends { id: string }>({
     }
   };
   const footer = query.isFetching ? (
-    <ActivityIndicator aria-label="Loading more" color={colors.primary} />
+    <ActivityIndicator accessibilityLabel="Loading more" color={colors.primary} />
   ) : (
     <TextButton label="Load more" onPress={loadNextPage} />
   );

@@ -57,7 +57,9 @@ export const RadioGroup = <Value extends string | number>({
                 )}
               </Column>
               {option.icon && (
-                <Icon icon={option.icon} color={isSelected ? 'primary' : 'textSecondary'} />
+                <View style={styles.icon}>
+                  <Icon icon={option.icon} color={isSelected ? 'primary' : 'textSecondary'} />
+                </View>
               )}
             </Touchable>
           );
@@ -86,7 +88,9 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.primary,
     backgroundColor: colors.primarySoft,
   },
-  labels: { flexGrow: 1, flexShrink: 1 },
+  // No flexGrow: Yoga would widen each inline option to a whole line.
+  labels: { flexShrink: 1 },
+  icon: { marginLeft: 'auto' },
   indicator: {
     width: 20,
     height: 20,

@@ -1,8 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { JSX, ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar, useColorScheme } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState, type JSX, type ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
+import { useKeyboardTop } from '../../hooks/useKeyboardTop';
 import { OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps {
@@ -22,16 +23,24 @@ export const Screen = ({
   children,
 }: ScreenProps): JSX.Element => {
   const styles = useStyles();
-  const isFocused = useIsFocused();
-  const isDark = useColorScheme() === 'dark' || hasDarkTop;
+  const navigation = useNavigation();
+  const statusBarStyle = useColorScheme() === 'dark' || hasDarkTop ? 'light' : 'dark';
+  const [height, setHeight] = useState(0);
+  // Not KeyboardAvoidingView, which ignores a keyboard that the previous screen left open.
+  const keyboardOverlap = Math.max(0, height - (useKeyboardTop() ?? height));
+
+  useLayoutEffect(() => navigation.setOptions({ statusBarStyle }), [navigation, statusBarStyle]);
+
   return (
-    // "padding" on Android too: an edge-to-edge window is not resized for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
+    <View
+      testID="screen"
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.screen, { paddingBottom: keyboardOverlap }]}
+    >
       {header}
       {header !== undefined && <OfflineBanner message={offlineMessage} style={styles.banner} />}
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 };
 

@@ -1,9 +1,10 @@
 import type { JSX } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { FormScrollView, type FormScrollViewProps } from './FormScrollView';
 
-interface ScrollContentProps extends ScrollViewProps {
+interface ScrollContentProps extends FormScrollViewProps {
   /** Enables pull to refresh. */
   onRefresh?: () => unknown;
 }
@@ -17,8 +18,7 @@ export const ScrollContent = ({
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       refreshControl={refreshControl}
       style={styles.scrollView}
       contentContainerStyle={[contentStyle, contentContainerStyle]}

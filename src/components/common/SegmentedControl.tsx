@@ -1,4 +1,5 @@
 import type { JSX } from 'react';
+import { View } from 'react-native';
 import { radii } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
 import type { Option } from '../../types/option';
@@ -33,15 +34,19 @@ export const SegmentedControl = <Value extends string>({
             onPress={() => onChange(optionValue)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text
-              variant="bodyStrong"
-              color={isSelected ? 'onPrimary' : 'textSecondary'}
-              align="center"
-              maxFontSizeMultiplier={1.4}
-            >
-              {label}
-            </Text>
-            <CountBadge count={badgeCount} />
+            <View style={styles.label}>
+              <Text
+                variant="bodyStrong"
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+                align="center"
+                maxFontSizeMultiplier={1.4}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {label}
+              </Text>
+              <CountBadge count={badgeCount} style={styles.badge} />
+            </View>
           </Touchable>
         );
       })}
@@ -52,5 +57,7 @@ export const SegmentedControl = <Value extends string>({
 const useStyles = createStylesHook(colors => ({
   track: { padding: 4, borderRadius: radii.full, backgroundColor: colors.surfaceMuted },
   segment: { flex: 1, justifyContent: 'center', borderRadius: radii.full },
+  label: { alignSelf: 'center', maxWidth: '100%' },
+  badge: { top: -13, right: -13 },
   selected: { backgroundColor: colors.primary },
 }));

@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef, type JSX } from 'react';
-import { Keyboard } from 'react-native';
 import { radii } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
 import type { BottomSheetHandle } from './BottomSheet';
@@ -24,17 +23,12 @@ export const SelectField = <Value extends string>({
   const sheetRef = useRef<BottomSheetHandle>(null);
   const selectedLabel = options.find(option => option.value === value)?.label;
 
-  const openSheet = (): void => {
-    Keyboard.dismiss();
-    sheetRef.current?.open();
-  };
-
   return (
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${selectedLabel ?? 'Choose'}`}
-        onPress={openSheet}
-        style={styles.field}
+        onPress={() => sheetRef.current?.open()}
+        style={[styles.field, fieldProps.error !== undefined && styles.invalid]}
       >
         <Text variant="input" color={selectedLabel ? 'text' : 'textSecondary'}>
           {selectedLabel ?? 'Choose'}
@@ -65,4 +59,5 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
 }));

@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../config/theme';
 import { useColors } from '../../hooks/useColors';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -8,7 +9,7 @@ const COLUMN_GAP = 12;
 const DIVIDER_WIDTH = 1;
 
 interface StatisticRowProps {
-  statistics: { label: string; value: string }[];
+  statistics: { label: string; value: string; valueColor?: ColorName }[];
   align?: 'left' | 'center';
   isOnHero?: boolean;
 }
@@ -19,7 +20,7 @@ export const StatisticRow = ({ statistics, align, isOnHero }: StatisticRowProps)
   return (
     <View style={styles.frame}>
       <View style={styles.row}>
-        {statistics.map(({ label, value }) => (
+        {statistics.map(({ label, value, valueColor }) => (
           <Column key={label} accessible gap={2} style={[styles.statistic, { borderColor }]}>
             <Text
               variant="caption"
@@ -28,7 +29,11 @@ export const StatisticRow = ({ statistics, align, isOnHero }: StatisticRowProps)
             >
               {label}
             </Text>
-            <Text variant="title3" color={isOnHero ? 'onHero' : 'text'} align={align}>
+            <Text
+              variant="title3"
+              color={valueColor ?? (isOnHero ? 'onHero' : 'text')}
+              align={align}
+            >
               {value}
             </Text>
           </Column>

@@ -47,6 +47,7 @@ export const Stepper = ({ min, max, step = 1, ...props }: StepperProps): JSX.Ele
   return (
     <TextField
       keyboardType="number-pad"
+      returnKeyType="done"
       selectTextOnFocus
       leading={renderButton('Decrease', Minus, -step)}
       trailing={renderButton('Increase', Plus, step)}

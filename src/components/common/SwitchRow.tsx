@@ -21,7 +21,8 @@ export const SwitchRow = ({
       {...props}
       trailing={
         <Switch
-          aria-label={props.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={props.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -20,6 +20,7 @@ export const Text = ({
   color = 'text',
   align,
   isTabular,
+  'aria-live': liveRegion,
   style,
   ...props
 }: TextProps): JSX.Element => {
@@ -27,12 +28,15 @@ export const Text = ({
   const font = typography[variant];
   return (
     <NativeText
+      // Unlike View, the native Text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={font.fontSize >= TITLE_FONT_SIZE ? MAX_TITLE_SCALE : MAX_BODY_SCALE}
       style={[
         styles.text,
         font,
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
+        props.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       {...props}
@@ -43,5 +47,7 @@ export const Text = ({
 const styles = StyleSheet.create({
   // Lets long text wrap inside a row instead of pushing its siblings off the screen.
   text: { flexShrink: 1, minWidth: 0, includeFontPadding: false },
+  // iOS shrinks the font but not a fixed lineHeight, so a rounding error yields the minimum size.
+  fitted: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });

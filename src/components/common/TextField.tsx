@@ -1,9 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type JSX, type ReactNode, type Ref } from 'react';
-import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useContext, useRef, useState, type JSX, type ReactNode, type Ref } from 'react';
+import {
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { radii, shadows, typography } from '../../config/theme';
 import { createStylesHook, useColors } from '../../hooks/useColors';
 import { Field, type FieldProps } from './Field';
+import { FieldFocusContext } from './FormScrollView';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { MAX_BODY_SCALE } from './Text';
@@ -31,9 +38,11 @@ export const TextField = ({
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = useContext(FieldFocusContext);
 
   return (
-    <Field {...{ label, isLabelHidden, hint, error, isFlexible }}>
+    <Field ref={fieldRef} {...{ label, isLabelHidden, hint, error, isFlexible }}>
       <Row
         style={[
           styles.frame,
@@ -52,10 +61,12 @@ export const TextField = ({
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
+            setFocusedField?.(fieldRef.current);
             inputProps.onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
+            setFocusedField?.(null);
             inputProps.onBlur?.(event);
           }}
           style={[styles.input, inputProps.multiline && styles.multiline, inputProps.style]}

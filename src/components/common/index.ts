@@ -17,6 +17,7 @@ export * from './ErrorNotice';
 export * from './ErrorState';
 export * from './Field';
 export * from './FormLayout';
+export * from './FormScrollView';
 export * from './FormTextField';
 export * from './HeroSurface';
 export * from './Icon';

@@ -7,6 +7,9 @@ import { GUTTER } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
 import { Column, IconButton, Row, Text } from '../common';
 
+const ICON_BUTTON_WIDTH = 40;
+const TEXT_BUTTON_WIDTH = 72;
+
 interface HeaderSurfaceProps {
   titleRow: ReactNode;
   /** Shown below the title row: a search field, steps or a segmented control. */
@@ -57,11 +60,12 @@ export const StackHeader = ({
   onClose,
   children,
 }: StackHeaderProps): JSX.Element => {
-  const styles = useStyles();
   const navigation = useNavigation();
+  // Equal sides centre the title. A wider trailing control truncates it.
+  const sideStyle = { minWidth: trailing ? TEXT_BUTTON_WIDTH : ICON_BUTTON_WIDTH };
   const titleRow = (
     <>
-      <Row style={styles.side}>
+      <Row style={sideStyle}>
         {onClose ? (
           <IconButton icon={X} label="Close" onPress={onClose} />
         ) : (
@@ -71,7 +75,7 @@ export const StackHeader = ({
       <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {title}
       </Text>
-      <Row justify="flex-end" style={styles.side}>
+      <Row justify="flex-end" style={sideStyle}>
         {trailing}
       </Row>
     </>
@@ -89,5 +93,4 @@ const useStyles = createStylesHook(colors => ({
   },
   titleRow: { minHeight: 48 },
   content: { paddingBottom: 8 },
-  side: { flex: 1, minWidth: 40 },
 }));

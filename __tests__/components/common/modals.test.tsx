@@ -70,6 +70,14 @@ it('closes a dialog on Android Back', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+it('blocks touches until the dialog has faded in', async () => {
+  const props = await openDialog();
+  screen.rerender(<ConfirmDialog {...props} key="reopened" />);
+
+  expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByTestId('touch-blocker')).toBeNull());
+});
+
 it('keeps a dialog open while its request is in flight', async () => {
   const { onClose } = await openDialog(() => new Promise(() => {}));
   fireEvent.press(await findButton('Confirm'));

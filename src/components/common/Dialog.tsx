@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { JSX, ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { useState, type JSX, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, radii } from '../../config/theme';
 import { createStylesHook, useColors } from '../../hooks/useColors';
 
-const FADE_DURATION_MS = 150;
+/** As long as the interval of a double tap. */
+const FADE_IN_DURATION_MS = 300;
+const FADE_OUT_DURATION_MS = 150;
 
 interface DialogProps {
   isVisible: boolean;
@@ -23,6 +25,12 @@ export const Dialog = ({ isVisible, label, onClose, children }: DialogProps): JS
   const insets = useSafeAreaInsets();
   // A link can open another screen while the dialog is open.
   const isScreenFocused = useIsFocused();
+  const [isFadingIn, setIsFadingIn] = useState(true);
+
+  const handleWillShow = (): void => {
+    Keyboard.dismiss();
+    setIsFadingIn(true);
+  };
 
   return (
     <Modal
@@ -31,8 +39,8 @@ export const Dialog = ({ isVisible, label, onClose, children }: DialogProps): JS
       accessibilityViewIsModal
       animationIn="fadeIn"
       animationOut="fadeOut"
-      animationInTiming={FADE_DURATION_MS}
-      animationOutTiming={FADE_DURATION_MS}
+      animationInTiming={FADE_IN_DURATION_MS}
+      animationOutTiming={FADE_OUT_DURATION_MS}
       backdropColor={colors.scrim}
       backdropOpacity={1}
       useNativeDriver
@@ -40,7 +48,8 @@ export const Dialog = ({ isVisible, label, onClose, children }: DialogProps): JS
       // Without it, the content flashes at the end of a native-driver animation.
       hideModalContentWhileAnimating
       statusBarTranslucent
-      onModalWillShow={() => Keyboard.dismiss()}
+      onModalWillShow={handleWillShow}
+      onModalShow={() => setIsFadingIn(false)}
       onAccessibilityEscape={onClose}
       onBackButtonPress={onClose}
       onBackdropPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
@@ -53,6 +62,10 @@ export const Dialog = ({ isVisible, label, onClose, children }: DialogProps): JS
       >
         <View style={styles.dialog}>{children}</View>
       </KeyboardAvoidingView>
+      {/* The second tap on the button that opened the dialog must not confirm or close it. */}
+      {isFadingIn && (
+        <View testID="touch-blocker" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </Modal>
   );
 };

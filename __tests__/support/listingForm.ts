@@ -54,14 +54,25 @@ export async function openPricingStep() {
   return device;
 }
 
-export async function openReviewStep() {
+export async function completePricingStep() {
   const device = await openPricingStep();
   await fillField('Total price', '500');
   await fillField('Spots', '100');
   await fillField('Buy It Now price', '560,50');
+  return device;
+}
+
+export async function openReviewStep() {
+  const device = await completePricingStep();
   await pressControl('Review listing');
   await screen.findByText('One last look');
   return device;
+}
+
+/** Presses a button once the `DoubleTapGuard` around it accepts touches. */
+export async function pressGuardedButton(name: string) {
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
+  await pressControl(name);
 }
 
 /** Waits for the first request to `route` and returns its body. */

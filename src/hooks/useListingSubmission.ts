@@ -6,10 +6,10 @@ import {
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useSnackbar } from '../contexts/SnackbarContext';
-import { toApiError } from '../services/apiError';
 import { useSubmitListingMutation } from '../services/sellingApi';
 import { formCleared } from '../store/listingFormSlice';
 import type { FormPhotoWithUpload } from '../types/listingForm';
+import { ignoreApiError } from '../utils/ignoreApiError';
 import { findUploadError, toListingInput, validateListingForm } from '../utils/listingForm';
 import { useAppDispatch } from './useAppStore';
 import type { ListingForm } from './useListingForm';
@@ -55,7 +55,7 @@ export function useListingSubmission(
     }
     await saveAndLeave(async () => {
       const listingId = await saveDraft(toListingInput(form.getValues(), photos));
-      await submitListing(listingId).unwrap().catch(ignoreRepeatedSubmission);
+      await ignoreApiError('already_submitted', submitListing(listingId).unwrap());
       return StackActions.replace('ListingSubmitted', { listingId });
     }).catch(showServerError);
   };
@@ -98,11 +98,4 @@ function useSaveAndLeave(): SaveAndLeave {
   };
 
   return { isSaving, saveAndLeave };
-}
-
-/** An earlier attempt succeeded, but its response was lost. */
-function ignoreRepeatedSubmission(error: unknown): void {
-  if (toApiError(error).code !== 'already_submitted') {
-    throw error;
-  }
 }

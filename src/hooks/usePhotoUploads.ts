@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useEnvironment } from '../contexts/EnvironmentContext';
 import { toApiError } from '../services/apiError';
@@ -8,7 +8,9 @@ import type { RootState } from '../store/createStore';
 import { photosAdded, photoUploaded, selectFormPhotos } from '../store/listingFormSlice';
 import type { FormPhoto, FormPhotoWithUpload, PhotoUploadState } from '../types/listingForm';
 import type { PickedPhoto } from '../types/pickers';
+import { canRetryUpload } from '../utils/listingForm';
 import { useAppDispatch, useAppSelector } from './useAppStore';
+import { useIsOffline } from './useIsOffline';
 
 /** The server refused the file itself, so sending it again cannot succeed. */
 const REFUSED_FILE_STATUSES: (number | null)[] = [400, 413, 415];
@@ -25,13 +27,47 @@ export interface PhotoUploads {
   retryUpload: (photoId: string) => void;
 }
 
-/** Uploads the listing form's photos one per request, so each has its own progress and failure. */
+/**
+ * Uploads the listing form's photos one per request, so each has its own progress and failure.
+ * Unfinished uploads start again when the form opens and when the connection returns.
+ */
 export function usePhotoUploads(): PhotoUploads {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
-  const { photoPicker } = useEnvironment().deviceServices;
-  const photos = useAppSelector(selectFormPhotos);
-  const [sendPhotos] = useUploadPhotosMutation();
+  const isOffline = useIsOffline();
+  const { getUpload, uploadInSequence } = useUploadQueue();
+  const photos = useAppSelector(selectFormPhotos).map(photo => ({
+    ...photo,
+    upload: getUpload(photo),
+  }));
+
+  const resumeUploads = useEffectEvent(() => {
+    void uploadInSequence(photos.filter(canRetryUpload).map(photo => photo.id));
+  });
+
+  useEffect(() => {
+    if (!isOffline) {
+      resumeUploads();
+    }
+  }, [isOffline]);
+
+  return {
+    photos,
+    addPhotos(localFiles) {
+      const addedPhotos = localFiles.map(localFile => ({ id: nanoid(), url: null, localFile }));
+      dispatch(photosAdded(addedPhotos));
+      void uploadInSequence(addedPhotos.map(photo => photo.id));
+    },
+    retryUpload: photoId => void uploadInSequence([photoId]),
+  };
+}
+
+interface UploadQueue {
+  getUpload: (photo: FormPhoto) => PhotoUploadState;
+  uploadInSequence: (photoIds: string[]) => Promise<void>;
+}
+
+function useUploadQueue(): UploadQueue {
+  const uploadPhoto = useUploadPhoto();
   const [uploadsByPhotoId, setUploadsByPhotoId] = useState<Record<string, PhotoUploadState>>({});
 
   const setUpload = (photoId: string, upload: PhotoUploadState): void =>
@@ -48,41 +84,36 @@ export function usePhotoUploads(): PhotoUploads {
         : uploads,
     );
 
-  const uploadPhoto = async (photoId: string): Promise<void> => {
-    // Read from the store, because the photo may have been removed while it was queued.
-    const localFile = selectFormPhotos(store.getState()).find(
-      ({ id }) => id === photoId,
-    )?.localFile;
-    if (!localFile) {
-      return;
-    }
-    const formData = new FormData();
-    formData.append('photos', await photoPicker.createFormPart(localFile));
-    const { urls } = await sendPhotos({
-      formData,
-      onProgress: ratio => updateProgress(photoId, ratio),
-    }).unwrap();
-    dispatch(photoUploaded({ id: photoId, url: urls[0] ?? null }));
-  };
-
   // In sequence, because parallel uploads would take every connection that the phone allows.
   const uploadInSequence = async (photoIds: string[]): Promise<void> => {
     photoIds.forEach(photoId => setUpload(photoId, { status: 'uploading', progressRatio: 0 }));
     for (const photoId of photoIds) {
-      await uploadPhoto(photoId).catch((error: unknown) =>
-        setUpload(photoId, toFailedUpload(error)),
-      );
+      try {
+        await uploadPhoto(photoId, ratio => updateProgress(photoId, ratio));
+      } catch (error) {
+        setUpload(photoId, toFailedUpload(error));
+      }
     }
   };
 
-  return {
-    photos: photos.map(photo => ({ ...photo, upload: getUpload(photo) })),
-    addPhotos(localFiles) {
-      const addedPhotos = localFiles.map(localFile => ({ id: nanoid(), url: null, localFile }));
-      dispatch(photosAdded(addedPhotos));
-      void uploadInSequence(addedPhotos.map(photo => photo.id));
-    },
-    retryUpload: photoId => void uploadInSequence([photoId]),
+  return { getUpload, uploadInSequence };
+}
+
+function useUploadPhoto(): (photoId: string, onProgress: (ratio: number) => void) => Promise<void> {
+  const store = useStore<RootState>();
+  const { photoPicker } = useEnvironment().deviceServices;
+  const [sendPhotos] = useUploadPhotosMutation();
+
+  return async (photoId, onProgress) => {
+    // Read from the store, because a queued photo can be removed, or uploaded by an earlier screen.
+    const photo = selectFormPhotos(store.getState()).find(({ id }) => id === photoId);
+    if (!photo?.localFile || photo.url !== null) {
+      return;
+    }
+    const formData = new FormData();
+    formData.append('photos', await photoPicker.createFormPart(photo.localFile));
+    const { urls } = await sendPhotos({ formData, onProgress }).unwrap();
+    store.dispatch(photoUploaded({ id: photoId, url: urls[0] ?? null }));
   };
 }
 

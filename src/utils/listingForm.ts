@@ -92,6 +92,10 @@ export function validateListingForm(values: ListingFormValues): ListingFieldErro
   };
 }
 
+export function canRetryUpload({ upload }: FormPhotoWithUpload): boolean {
+  return upload.status === 'failed' && upload.canRetry;
+}
+
 export function findUploadError(photos: FormPhotoWithUpload[]): string | undefined {
   const statuses = photos.map(photo => photo.upload.status);
   if (statuses.includes('failed')) {

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   mockUploads,
+  openReviewStep,
   pickPhotos,
   renderListingForm,
   restartOnListingForm,
@@ -60,16 +61,35 @@ it('names the cause of a refused photo and offers to remove it', async () => {
   expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
 });
 
-it('can retry an unfinished upload after a restart', async () => {
+it('resumes an unfinished upload after a restart', async () => {
   const device = await renderListingForm();
   mockRoute('POST /media', NETWORK_FAILURE);
   await pickPhotos(device);
   await screen.findByText("Photo 1 didn't upload");
+
   await restartOnListingForm(device, 'card.jpg');
 
-  await pressControl('Retry photo 1');
-
   expect(await screen.findByRole('radio', { name: 'Photo 1, uploaded' })).toBeOnTheScreen();
+});
+
+it('uploads the photos that were added offline once the connection returns', async () => {
+  const device = await renderListingForm(undefined, { isConnected: false });
+  mockRoute('POST /media', NETWORK_FAILURE);
+  await pickPhotos(device, 2);
+  await screen.findByText("2 photos will upload when you're back online.");
+  mockUploads();
+
+  act(() => device.setIsConnected(true));
+
+  expect(await screen.findByRole('radio', { name: 'Photo 2, uploaded' })).toBeOnTheScreen();
+});
+
+it('returns to the photos from the last step', async () => {
+  await openReviewStep();
+
+  await pressControl('Edit photos');
+
+  expect(await screen.findByText('Show your item')).toBeOnTheScreen();
 });
 
 it('opens the system settings after permission was denied', async () => {

@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
+  completePricingStep,
   openPricingStep,
   openReviewStep,
+  pressGuardedButton,
   renderListingForm,
   restartOnListingForm,
   waitForRequestBody,
@@ -31,13 +33,13 @@ function mockSuccessfulSaving() {
 async function submitWithFailure(route: string, failure: unknown) {
   await openReviewStep();
   mockRoute(route, failure);
-  await pressControl('Submit for review');
+  await pressGuardedButton('Submit for review');
   await screen.findByRole('alert');
   mockSuccessfulSaving();
 }
 
 async function submitSuccessfully() {
-  await pressControl('Submit for review');
+  await pressGuardedButton('Submit for review');
   await screen.findByText('Submitted for review');
 }
 
@@ -61,6 +63,14 @@ it('submits the typed values', async () => {
     durationDays: 7,
     shippingRegion: 'domestic',
   });
+});
+
+it('blocks "Submit for review" as it replaces "Review listing", against a double tap', async () => {
+  await completePricingStep();
+
+  await pressControl('Review listing');
+
+  await waitFor(() => expect(screen.getByLabelText('Submit for review')).toBeDisabled());
 });
 
 it('starts the next listing with an empty form', async () => {
@@ -94,7 +104,9 @@ it('disables submitting while offline', async () => {
 
   act(() => device.setIsConnected(false));
 
-  expect(screen.getByRole('button', { name: 'Submit for review' })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: 'Submit for review', disabled: true }),
+  ).toBeOnTheScreen();
 });
 
 it('opens the step of a field that the server refuses', async () => {
@@ -141,7 +153,7 @@ it('shows the true outcome when the response to a submission was lost', async ()
   );
   mockRoute(SUBMIT_ROUTE, conflict);
 
-  await pressControl('Submit for review');
+  await pressGuardedButton('Submit for review');
 
   expect(await screen.findByText('Submitted for review')).toBeOnTheScreen();
 });

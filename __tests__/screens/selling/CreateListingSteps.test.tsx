@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { buildUser } from '../../support/fixtures';
 import { openDetailsStep, openPricingStep, restartOnListingForm } from '../../support/listingForm';
 import { createErrorResponse, getRequests, mockRoute } from '../../support/mockApi';
-import { fillField, pressControl } from '../../support/renderApp';
+import { fillField, pressControl, renderApp } from '../../support/renderApp';
 import { buildEstimate } from '../../support/sellingFixtures';
 
 const LOW_PRICE_MESSAGE = 'The Buy It Now price must be at least $500.00.';
@@ -19,6 +20,14 @@ async function enterLowBuyItNowPrice() {
   await fillField('Buy It Now price', '5');
   await screen.findByText(LOW_PRICE_MESSAGE);
 }
+
+it('tells a suspended member before they fill in the form', async () => {
+  const user = buildUser({ suspensionReason: 'Counterfeit items.' });
+
+  await renderApp('CreateListing', undefined, { user });
+
+  expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
+});
 
 it('shows what is missing beside each detail field', async () => {
   await openDetailsStep();
@@ -112,6 +121,14 @@ it('shows both earnings estimates', async () => {
 
   expect(await screen.findByText('$435.00')).toBeOnTheScreen();
   expect(await screen.findByText('$487.20')).toBeOnTheScreen();
+});
+
+it('repeats the estimate below the price, where the keyboard does not cover it', async () => {
+  await openPricingStep();
+
+  await fillField('Total price', '500');
+
+  expect(await screen.findByText('You earn $435.00')).toBeOnTheScreen();
 });
 
 it('explains a rounding surplus', async () => {

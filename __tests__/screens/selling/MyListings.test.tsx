@@ -49,6 +49,18 @@ it('shows the reason of a rejection', async () => {
   expect(await screen.findByText('Blurry photos.')).toBeOnTheScreen();
 });
 
+it('shows the price that a Buy It Now buyer paid', async () => {
+  await renderMyListings([buildListing({ state: 'sold_bin', binPriceCents: 56_000 })]);
+
+  expect(await screen.findByText('$560.00 · Buy It Now')).toBeOnTheScreen();
+});
+
+it('stops the countdown of a live listing at its end time', async () => {
+  await renderMyListings([buildListing({ endsAt: '2027-01-10T16:59:00.000Z' })]);
+
+  expect(await screen.findByText('Closing')).toBeOnTheScreen();
+});
+
 it.each([
   ['Edit listing', 'edit', buildDraft()],
   ['Relist', 'duplicate', buildListing({ state: 'ended_unfilled' })],

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildListing, buildUser } from '../../support/fixtures';
-import { waitForRequestBody } from '../../support/listingForm';
+import { pressGuardedButton, waitForRequestBody } from '../../support/listingForm';
 import { createErrorResponse, mockRoute } from '../../support/mockApi';
 import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
 import {
@@ -77,7 +77,7 @@ describe('Review Detail', () => {
     await renderDetail({ listing: buildPendingListing({ revision: 3 }) });
     await setFeaturedSwitch(true);
 
-    await pressControl('Approve');
+    await pressGuardedButton('Approve');
 
     expect(await waitForRequestBody(APPROVE_ROUTE)).toEqual({ revision: 3, featured: true });
   });
@@ -98,7 +98,7 @@ describe('Review Detail', () => {
   it('opens the next listing after a decision', async () => {
     await renderDetail({ nextListingId: 'listing-2' });
 
-    await pressControl('Approve');
+    await pressGuardedButton('Approve');
 
     await waitFor(() => expect(getCurrentRoute().params).toEqual({ listingId: 'listing-2' }));
   });
@@ -106,9 +106,20 @@ describe('Review Detail', () => {
   it('returns to the queue after the last decision', async () => {
     await renderDetail();
 
-    await pressControl('Approve');
+    await pressGuardedButton('Approve');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('ReviewQueue'));
+  });
+
+  it('explains that another reviewer approved the listing first', async () => {
+    const message = 'This listing is already live.';
+    await renderDetail();
+    mockRoute(APPROVE_ROUTE, createErrorResponse(409, 'invalid_listing_state', message));
+
+    await pressGuardedButton('Approve');
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('ReviewQueue'));
+    expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
   it('withholds Approve until a newer revision has been read', async () => {
@@ -120,7 +131,7 @@ describe('Review Detail', () => {
       buildListingReview({ listing: buildPendingListing({ revision: 2 }) }),
     );
 
-    await pressControl('Approve');
+    await pressGuardedButton('Approve');
 
     expect(await screen.findByText(/edited this listing after you opened it/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();

@@ -2,11 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState, type JSX } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { toApiError } from '../../services/apiError';
 import { useApproveListingMutation, useRejectListingMutation } from '../../services/reviewApi';
 import type { Listing } from '../../types/api';
 import { ActionBar, Button, ErrorNotice, Notice, ReasonDialog, Row } from '../common';
+import { DoubleTapGuard } from '../selling/DoubleTapGuard';
 import { FeaturedSwitch } from './FeaturedSwitch';
 
 const REJECTION_PRESETS = [
@@ -44,6 +46,10 @@ export const DecisionBar = ({ listing, onDecided }: DecisionBarProps): JSX.Eleme
     if (!error) {
       showSnackbar('Approved. The listing is live.');
       onDecided();
+    } else if (toApiError(error).code === 'invalid_listing_state') {
+      // The listing has left the queue, so its refetch is about to remove this bar.
+      showSnackbar(toApiError(error).message, 'error');
+      onDecided();
     }
   };
 
@@ -64,36 +70,10 @@ export const DecisionBar = ({ listing, onDecided }: DecisionBarProps): JSX.Eleme
         <>
           <FeaturedSwitch value={isFeatured} onChange={setIsFeatured} />
           <ErrorNotice message={approval.error && toApiError(approval.error).message} />
-          <Row gap={12} align="stretch">
-            <Button
-              label="Reject"
-              variant="dangerOutlined"
-              isFlexible
-              requiresConnection
-              onPress={() => setIsRejecting(true)}
-            />
-            <Button
-              label="Approve"
-              icon={Check}
-              isFlexible
-              requiresConnection
-              onPress={sendApproval}
-            />
-          </Row>
+          <DecisionButtons onReject={() => setIsRejecting(true)} onApprove={sendApproval} />
         </>
       ) : (
-        <>
-          <Notice
-            tone="accent"
-            icon={FilePen}
-            message="The seller edited this listing after you opened it. Read it again before deciding."
-          />
-          <Button
-            label="I've read the new version"
-            variant="outlined"
-            onPress={acceptNewRevision}
-          />
-        </>
+        <NewRevisionPrompt onAccept={acceptNewRevision} />
       )}
       <ReasonDialog
         isVisible={isRejecting}
@@ -109,3 +89,38 @@ export const DecisionBar = ({ listing, onDecided }: DecisionBarProps): JSX.Eleme
     </ActionBar>
   );
 };
+
+interface DecisionButtonsProps {
+  onReject: () => void;
+  onApprove: () => Promise<void>;
+}
+
+const DecisionButtons = ({ onReject, onApprove }: DecisionButtonsProps): JSX.Element => (
+  <Row gap={12} align="stretch">
+    <Button
+      label="Reject"
+      variant="dangerOutlined"
+      requiresConnection
+      style={styles.rejectButton}
+      onPress={onReject}
+    />
+    <DoubleTapGuard isFlexible>
+      <Button label="Approve" icon={Check} requiresConnection onPress={onApprove} />
+    </DoubleTapGuard>
+  </Row>
+);
+
+const NewRevisionPrompt = ({ onAccept }: { onAccept: () => void }): JSX.Element => (
+  <>
+    <Notice
+      tone="accent"
+      icon={FilePen}
+      message="The seller edited this listing after you opened it. Read it again before deciding."
+    />
+    <Button label="I've read the new version" variant="outlined" onPress={onAccept} />
+  </>
+);
+
+const styles = StyleSheet.create({
+  rejectButton: { minWidth: '36%' },
+});

@@ -4,39 +4,27 @@ import Star from 'lucide-react-native/icons/star';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
-import type { ListingReview } from '../../types/api';
+import type { Listing, ListingReview } from '../../types/api';
+import { formatCents } from '../../utils/money';
+import { formatHandle } from '../../utils/text';
 import { Badge, Column, Notice, Row, Text } from '../common';
 import { ListingStateBadge } from '../listings/ListingStateBadge';
 import { PhotoGallery } from '../listings/PhotoGallery';
 import { SoldProgress } from '../listings/SoldProgress';
 import { ItemDetailsCard, SaleTermsCard } from '../selling/ListingTerms';
-import { WaitingTimeBadge } from './ReviewQueueCard';
 import { SellerHistoryCard } from './SellerHistoryCard';
+import { WaitingTimeBadge } from './WaitingTimeBadge';
 
 /** Everything that a reviewer reads before deciding. */
 export const ReviewedListing = ({ review }: { review: ListingReview }): JSX.Element => {
   const { listing, sellerHistory } = review;
-  const { state, submittedAt, rejectReason, cancelReason } = listing;
+  const { state, rejectReason, cancelReason } = listing;
   return (
     <>
       <View style={styles.gallery}>
         <PhotoGallery photoUrls={listing.photoUrls} title={listing.title} />
       </View>
-      <Column gap={8}>
-        <Row gap={6} isWrapping>
-          <ListingStateBadge state={state} />
-          {state === 'pending' && submittedAt !== null && (
-            <WaitingTimeBadge submittedAt={submittedAt} />
-          )}
-          {state === 'live' && listing.featured && (
-            <Badge label="Featured" tone="gold" icon={Star} />
-          )}
-        </Row>
-        <Text role="heading" selectable variant="title2">
-          {listing.title}
-        </Text>
-        {state === 'live' && <SoldProgress listing={listing} />}
-      </Column>
+      <ListingHeading listing={listing} />
       {sellerHistory.isSuspended && (
         <Notice tone="danger" icon={Ban} message="This seller is suspended." />
       )}
@@ -59,6 +47,28 @@ export const ReviewedListing = ({ review }: { review: ListingReview }): JSX.Elem
       />
       <SellerHistoryCard review={review} />
     </>
+  );
+};
+
+const ListingHeading = ({ listing }: { listing: Listing }): JSX.Element => {
+  const { state, submittedAt, seller, totalPriceCents, currency } = listing;
+  return (
+    <Column gap={8}>
+      <Row gap={6} isWrapping>
+        <ListingStateBadge state={state} />
+        {state === 'pending' && submittedAt !== null && <WaitingTimeBadge queuedAt={submittedAt} />}
+        {state === 'live' && listing.featured && <Badge label="Featured" tone="gold" icon={Star} />}
+      </Row>
+      <Column gap={2}>
+        <Text role="heading" selectable variant="title2">
+          {listing.title}
+        </Text>
+        <Text color="textSecondary">
+          {formatHandle(seller.handle)} · {formatCents(totalPriceCents)} {currency}
+        </Text>
+      </Column>
+      {state === 'live' && <SoldProgress listing={listing} />}
+    </Column>
   );
 };
 

@@ -8,7 +8,7 @@ import {
 } from '../../services/sellingApi';
 import type { ListingState, OwnListing } from '../../types/api';
 import { EmptyState, PagedList, type BottomSheetHandle } from '../common';
-import { ListingStateFilter, ListingTotalsCard } from './ListingTotals';
+import { ListingStateFilter } from './ListingStateFilter';
 import { OwnListingCard } from './OwnListingCard';
 import { SellerActionDialog } from './SellerActionDialog';
 import type { ConfirmedSellerAction, SellerAction } from './sellerActions';
@@ -26,6 +26,7 @@ export const MyListingsSection = (): JSX.Element => {
   const listQuery = useListOwnListingsInfiniteQuery({ state });
   const totalsQuery = useCountOwnListingsQuery();
   const totals = totalsQuery.currentData?.totals ?? [];
+  const hasFilter = totals.length > 0;
   const sheetRef = useRef<BottomSheetHandle>(null);
   const [sheetListing, setSheetListing] = useState<OwnListing | null>(null);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
@@ -54,17 +55,14 @@ export const MyListingsSection = (): JSX.Element => {
 
   return (
     <>
-      <ListingStateFilter totals={totals} value={state} onChange={setState} />
+      {hasFilter && <ListingStateFilter totals={totals} value={state} onChange={setState} />}
       <PagedList
         key={state}
         query={{ ...listQuery, refetch }}
         emptyState={
           <NoListings isFiltered={state !== undefined} onShowAll={() => setState(undefined)} />
         }
-        ListHeaderComponent={
-          state === undefined && totals.length > 0 ? <ListingTotalsCard totals={totals} /> : null
-        }
-        contentContainerStyle={totals.length > 0 && styles.belowFilter}
+        contentContainerStyle={hasFilter && styles.belowFilter}
         renderItem={({ item }) => (
           <OwnListingCard
             listing={item}

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { OwnListing } from '../../types/api';
 import { formatCents } from '../../utils/money';
-import { formatInteger } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 import { formatDuration, formatMonthDay } from '../../utils/time';
 import { Button, Card, IconButton, Notice, Row, Text, Touchable } from '../common';
 import { ListingRow } from '../listings/ListingRow';
@@ -28,7 +28,6 @@ export const OwnListingCard = ({
   const navigation = useNavigation();
   const { state, rejectReason, cancelReason } = listing;
   const mainAction = getMainSellerAction(listing);
-  const pricing = `${formatCents(listing.totalPriceCents)} · ${formatInteger(listing.spotCount)} spots at ${formatCents(listing.spotPriceCents)}`;
 
   const openListing = (): void =>
     listing.canEdit
@@ -39,7 +38,7 @@ export const OwnListingCard = ({
     <Card>
       <Row align="flex-start">
         <Touchable onPress={openListing} style={styles.summary}>
-          <ListingRow listing={listing} subtitle={pricing}>
+          <ListingRow listing={listing} subtitle={describePricing(listing)}>
             <Row gap={6} isWrapping>
               <ListingStateBadge state={state} />
               <ListingTiming listing={listing} />
@@ -82,6 +81,12 @@ const ListingTiming = ({ listing }: { listing: OwnListing }): JSX.Element => {
   );
 };
 
+function describePricing({ state, totalPriceCents, binPriceCents, spotCount }: OwnListing): string {
+  return state === 'sold_bin'
+    ? `${formatCents(binPriceCents)} · Buy It Now`
+    : `${formatCents(totalPriceCents)} · ${formatCount(spotCount, 'spot')}`;
+}
+
 function describeTiming(
   { state, closedAt, endsAt, submittedAt, createdAt }: OwnListing,
   nowMs: number,
@@ -93,9 +98,12 @@ function describeTiming(
     return 'Sold out';
   }
   if (endsAt !== null) {
-    return `Ends in ${formatDuration(Date.parse(endsAt) - nowMs)}`;
+    const remainingMs = Date.parse(endsAt) - nowMs;
+    return remainingMs > 0 ? `Ends in ${formatDuration(remainingMs)}` : 'Closing';
   }
-  return formatMonthDay(submittedAt ?? createdAt);
+  return submittedAt === null
+    ? `Created ${formatMonthDay(createdAt)}`
+    : `Sent ${formatMonthDay(submittedAt)}`;
 }
 
 const styles = StyleSheet.create({

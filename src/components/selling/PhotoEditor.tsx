@@ -34,7 +34,7 @@ export const PhotoEditor = ({ photos }: { photos: FormPhotoWithUpload[] }): JSX.
     <Card gap={4} style={styles.card}>
       <Row align="flex-start" justify="space-between" style={styles.preview}>
         <FormPhotoImage key={selectedPhoto.id} photo={selectedPhoto} />
-        <Badge label={`${selectedIndex + 1} of ${photos.length}`} tone="hero" />
+        <Badge label={`${selectedIndex + 1} of ${photos.length}`} tone="surface" />
         {isCover && <Badge label="Cover" tone="gold" icon={Star} />}
       </Row>
       <Row gap={0}>

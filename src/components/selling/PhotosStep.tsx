@@ -1,19 +1,16 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Sun from 'lucide-react-native/icons/sun';
 import type { JSX } from 'react';
 import { GUTTER, radii } from '../../config/theme';
 import { MAX_PHOTO_COUNT } from '../../constants/listingForm';
-import { useAppDispatch } from '../../hooks/useAppStore';
 import { createStylesHook } from '../../hooks/useColors';
 import type { PhotoUploads } from '../../hooks/usePhotoUploads';
-import { photoRemoved } from '../../store/listingFormSlice';
-import type { FormPhotoWithUpload } from '../../types/listingForm';
-import { Column, IconCircle, ListGroup, ListRow, Notice, Text, TextButton } from '../common';
+import { Column, IconCircle, ListGroup, ListRow, Text } from '../common';
 import { PhotoEditor } from './PhotoEditor';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
+import { UploadFailures } from './UploadFailures';
 
 export const PhotosStep = ({ photos, addPhotos, retryUpload }: PhotoUploads): JSX.Element => {
   const styles = useStyles();
@@ -41,14 +38,7 @@ export const PhotosStep = ({ photos, addPhotos, retryUpload }: PhotoUploads): JS
   }
   return (
     <>
-      {photos.map((photo, index) => (
-        <UploadFailure
-          key={photo.id}
-          photo={photo}
-          index={index}
-          onRetry={() => retryUpload(photo.id)}
-        />
-      ))}
+      <UploadFailures photos={photos} onRetry={retryUpload} />
       <PhotoEditor photos={photos} />
       {remainingCount > 0 && sourceButtons}
       <Text variant="caption" color="textSecondary" align="center">
@@ -75,42 +65,10 @@ const PhotoTips = (): JSX.Element => (
       icon={BadgeCheck}
       tone="success"
       title="Include proof"
-      subtitle="Labels and certificates. Cover ticket barcodes"
+      subtitle="Labels or receipts, but no ticket barcodes"
     />
   </ListGroup>
 );
-
-interface UploadFailureProps {
-  photo: FormPhotoWithUpload;
-  index: number;
-  onRetry: () => void;
-}
-
-const UploadFailure = ({ photo, index, onRetry }: UploadFailureProps): JSX.Element | null => {
-  const dispatch = useAppDispatch();
-  const { upload } = photo;
-  if (upload.status !== 'failed') {
-    return null;
-  }
-  const action = upload.canRetry
-    ? { label: 'Retry', onPress: onRetry }
-    : { label: 'Remove', onPress: () => dispatch(photoRemoved(photo.id)) };
-  return (
-    <Notice
-      tone="danger"
-      icon={CircleAlert}
-      title={`Photo ${index + 1} didn't upload`}
-      message={upload.message}
-      trailing={
-        <TextButton
-          accessibilityLabel={`${action.label} photo ${index + 1}`}
-          color="danger"
-          {...action}
-        />
-      }
-    />
-  );
-};
 
 const useStyles = createStylesHook(colors => ({
   emptyFrame: {

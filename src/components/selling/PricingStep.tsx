@@ -35,6 +35,8 @@ export const PricingStep = ({ control, values }: PricingStepProps): JSX.Element 
             control={control}
             name="totalPriceCents"
             label="Total price"
+            // The keyboard covers the earnings card while the price is typed.
+            hint={estimate ? `You earn ${formatCents(estimate.earningsCents)}` : 'Before fees'}
             error={fieldErrors.totalPriceCents}
           />
           <Stepper

@@ -9,8 +9,9 @@ import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import { useEarningsEstimate } from '../../hooks/useEarningsEstimate';
 import type { FormPhoto, ListingFormValues } from '../../types/listingForm';
 import { toListingInput } from '../../utils/listingForm';
+import { formatCents } from '../../utils/money';
 import { formatCount } from '../../utils/text';
-import { Badge, Card, Notice, Row, Text, TextButton } from '../common';
+import { Badge, Card, Column, Notice, Row, Text, TextButton, Touchable } from '../common';
 import { EarningsCard } from './EarningsCard';
 import { FormPhotoImage } from './FormPhotoImage';
 import { ItemDetailsCard, SaleTermsCard } from './ListingTerms';
@@ -25,12 +26,7 @@ export const SummaryStep = ({ values, photos, onEdit }: SummaryStepProps): JSX.E
   const { currency } = useCurrentUser();
   const earnings = useEarningsEstimate(values);
   const listing = toListingInput(values, photos);
-  const [coverPhoto] = photos;
-  const uploadedCount = listing.photoUrls.length;
-  const photoLabel =
-    uploadedCount === photos.length
-      ? formatCount(uploadedCount, 'photo')
-      : `${uploadedCount} of ${photos.length} uploaded`;
+  const spotPriceCents = earnings.estimate?.spotPriceCents;
 
   const renderEditButton = (step: ListingStep): JSX.Element => (
     <TextButton
@@ -44,17 +40,22 @@ export const SummaryStep = ({ values, photos, onEdit }: SummaryStepProps): JSX.E
   return (
     <>
       <Card>
-        <Row align="flex-end" style={styles.cover}>
-          {coverPhoto && <FormPhotoImage photo={coverPhoto} />}
-          <Badge label={photoLabel} tone="hero" icon={Images} />
-        </Row>
-        <Text variant="title3">{listing.title}</Text>
+        <CoverPhoto photos={photos} onPress={() => onEdit('photos')} />
+        <Column gap={2}>
+          <Text variant="title3">{listing.title}</Text>
+          {spotPriceCents !== undefined && (
+            <Text color="textSecondary">
+              {formatCount(listing.spotCount, 'spot')} at {formatCents(spotPriceCents)} ·{' '}
+              {formatCount(listing.durationDays, 'day')}
+            </Text>
+          )}
+        </Column>
       </Card>
       <ItemDetailsCard listing={listing} action={renderEditButton('details')} />
       <SaleTermsCard
         listing={listing}
         currency={currency}
-        spotPriceCents={earnings.estimate?.spotPriceCents}
+        spotPriceCents={spotPriceCents}
         action={renderEditButton('pricing')}
       />
       {earnings.estimate && <EarningsCard {...earnings} />}
@@ -64,6 +65,29 @@ export const SummaryStep = ({ values, photos, onEdit }: SummaryStepProps): JSX.E
         message="Once it's approved it goes live and can't be edited. If it doesn't fill, buyers are refunded and you keep the item."
       />
     </>
+  );
+};
+
+interface CoverPhotoProps {
+  photos: FormPhoto[];
+  onPress: () => void;
+}
+
+const CoverPhoto = ({ photos, onPress }: CoverPhotoProps): JSX.Element => {
+  const [coverPhoto] = photos;
+  const uploadedCount = photos.filter(photo => photo.url !== null).length;
+  const countLabel =
+    uploadedCount === photos.length
+      ? formatCount(uploadedCount, 'photo')
+      : `${uploadedCount} of ${photos.length} uploaded`;
+  return (
+    <Touchable aria-label="Edit photos" accessibilityHint={countLabel} onPress={onPress}>
+      <Row align="flex-end" justify="space-between" style={styles.cover}>
+        {coverPhoto && <FormPhotoImage photo={coverPhoto} />}
+        <Badge label={countLabel} tone="surface" icon={Images} />
+        <Badge label="Edit" tone="surface" icon={Pencil} />
+      </Row>
+    </Touchable>
   );
 };
 

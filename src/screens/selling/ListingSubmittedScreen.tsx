@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { JSX } from 'react';
 import {
   ActionBar,
@@ -34,15 +35,17 @@ export const ListingSubmittedScreen = ({
           message="Buyers will see your listing as soon as we approve it. Until then you can withdraw it."
         />
         <ListGroup title="What happens next">
-          <ListRow
-            icon={Bell}
-            title="We let you know"
-            subtitle="The countdown starts once it's approved"
-          />
+          <ListRow icon={Bell} title="We let you know" subtitle="Approval starts the countdown" />
           <ListRow
             icon={Truck}
             title="You ship when it sells"
             subtitle="Within 7 days of getting the address"
+          />
+          <ListRow
+            icon={Wallet}
+            tone="accent"
+            title="You get paid"
+            subtitle="On delivery, or 14 days after you ship"
           />
         </ListGroup>
       </ScrollContent>

@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 import {
   ActionBar,
   Button,
+  CardsSkeleton,
   Notice,
   QueryView,
   Screen,
@@ -38,7 +39,7 @@ export const ReviewDetailScreen = ({
       header={<StackHeader title="Review listing" />}
       offlineMessage="Reconnect to decide on this listing."
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CardsSkeleton heights={[264, 72, 160]} />}>
         {review => (
           <>
             <ScrollContent onRefresh={query.refetch}>

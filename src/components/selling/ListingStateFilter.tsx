@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import type { ListingState, ListingTotals } from '../../types/api';
 import { formatInteger } from '../../utils/text';
-import { Card, Chip, ChipScroller, StatisticRow } from '../common';
+import { Chip, ChipScroller } from '../common';
 
 const FILTER_LABELS: Record<ListingState, string> = {
   live: 'Live',
-  pending: 'In review',
+  pending: 'Pending',
   rejected: 'Rejected',
   draft: 'Drafts',
   filled: 'Selection pending',
@@ -30,23 +30,23 @@ export const ListingStateFilter = ({
   totals,
   value,
   onChange,
-}: ListingStateFilterProps): JSX.Element | null => {
-  const shownStates = STATES.filter(state => state === value || countListings(totals, [state]) > 0);
-  if (shownStates.length === 0) {
-    return null;
-  }
+}: ListingStateFilterProps): JSX.Element => {
+  const totalCount = totals.reduce((sum, total) => sum + total.listingCount, 0);
+  const countListings = (state: ListingState): number =>
+    totals.find(total => total.state === state)?.listingCount ?? 0;
+  const shownStates = STATES.filter(state => state === value || countListings(state) > 0);
   return (
     <View style={styles.filter}>
       <ChipScroller>
         <Chip
-          label={`All · ${formatTotal(totals, STATES)}`}
+          label={`All · ${formatInteger(totalCount)}`}
           isSelected={value === undefined}
           onPress={() => onChange(undefined)}
         />
         {shownStates.map(state => (
           <Chip
             key={state}
-            label={`${FILTER_LABELS[state]} · ${formatTotal(totals, [state])}`}
+            label={`${FILTER_LABELS[state]} · ${formatInteger(countListings(state))}`}
             isSelected={state === value}
             onPress={() => onChange(state)}
           />
@@ -55,29 +55,6 @@ export const ListingStateFilter = ({
     </View>
   );
 };
-
-export const ListingTotalsCard = ({ totals }: ListingTotals): JSX.Element => (
-  <Card>
-    <StatisticRow
-      align="center"
-      statistics={[
-        { label: 'On sale', value: formatTotal(totals, ['live']) },
-        { label: 'In review', value: formatTotal(totals, ['pending']) },
-        { label: 'Sold', value: formatTotal(totals, ['filled', 'drawn', 'sold_bin']) },
-      ]}
-    />
-  </Card>
-);
-
-function countListings(totals: ListingTotals['totals'], states: ListingState[]): number {
-  return totals
-    .filter(total => states.includes(total.state))
-    .reduce((sum, total) => sum + total.listingCount, 0);
-}
-
-function formatTotal(totals: ListingTotals['totals'], states: ListingState[]): string {
-  return formatInteger(countListings(totals, states));
-}
 
 const styles = StyleSheet.create({
   filter: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { mockRoute, NETWORK_FAILURE } from '../../support/mockApi';
+import { createErrorResponse, mockRoute, NETWORK_FAILURE } from '../../support/mockApi';
 import { buildDeliveredOrder } from '../../support/orderFixtures';
 import { fillField, pressControl } from '../../support/renderApp';
 import { renderOrderForm, submitOrderForm } from '../../support/renderOrderForm';
@@ -33,4 +33,13 @@ it('keeps the comment after a failed connection', async () => {
 
   await screen.findByText(/couldn't reach Spotlot/);
   expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('Well packed.');
+});
+
+it('confirms a rating that an earlier attempt stored', async () => {
+  mockRoute(RATING_ROUTE, createErrorResponse(409, 'already_rated', 'Already rated.'));
+  await pressControl('5 stars', 'radio');
+
+  await pressControl('Submit rating');
+
+  expect(await screen.findByText('Thanks for your rating')).toBeOnTheScreen();
 });

@@ -15,9 +15,14 @@ import { OrderCard } from './OrderCard';
 type Role = NonNullable<QueryOf<'listOrders'>['role']>;
 
 export const OrdersSection = (): JSX.Element => {
-  const [role, setRole] = useState<Role>('buyer');
-  const ordersQuery = useListOrdersInfiniteQuery({ role });
   const { data: counts, refetch: refetchCounts } = useGetOrderCountsQuery();
+  const [selectedRole, setSelectedRole] = useState<Role>();
+  // Stored, so that the list stays on Sold after the last sale is shipped.
+  if (selectedRole === undefined && counts?.readyToShipCount && !counts.needsAddressCount) {
+    setSelectedRole('seller');
+  }
+  const role = selectedRole ?? 'buyer';
+  const ordersQuery = useListOrdersInfiniteQuery({ role });
   const refetch = (): Promise<unknown> => Promise.all([ordersQuery.refetch(), refetchCounts()]);
 
   return (
@@ -26,12 +31,12 @@ export const OrdersSection = (): JSX.Element => {
         <Chip
           label={appendCount('Bought', counts?.needsAddressCount, 'to do')}
           isSelected={role === 'buyer'}
-          onPress={() => setRole('buyer')}
+          onPress={() => setSelectedRole('buyer')}
         />
         <Chip
           label={appendCount('Sold', counts?.readyToShipCount, 'to ship')}
           isSelected={role === 'seller'}
-          onPress={() => setRole('seller')}
+          onPress={() => setSelectedRole('seller')}
         />
       </Row>
       <PagedList

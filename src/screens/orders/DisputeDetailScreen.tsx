@@ -31,6 +31,14 @@ export const DisputeDetailScreen = ({
   route,
 }: StackScreenProps<'DisputeDetail'>): JSX.Element => {
   const query = useGetDisputeReviewQuery(route.params.orderId);
+
+  const closeScreen = (): void => {
+    // The reviewer may have left while the decision was in flight.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
   return (
     <Screen
       header={<StackHeader title="Dispute" />}
@@ -53,7 +61,7 @@ export const DisputeDetailScreen = ({
               <DestinationCard order={review.order} />
               <Parties review={review} />
             </ScrollContent>
-            <DisputeDecisionBar review={review} onDecided={() => navigation.goBack()} />
+            <DisputeDecisionBar review={review} onDecided={closeScreen} />
           </>
         )}
       </QueryView>

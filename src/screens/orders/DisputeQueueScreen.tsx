@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Scale from 'lucide-react-native/icons/scale';
 import type { JSX } from 'react';
 import {
-  Badge,
   Card,
   Column,
   Divider,
@@ -16,14 +15,13 @@ import {
 } from '../../components/common';
 import { ListingRow } from '../../components/listings/ListingRow';
 import { StackHeader } from '../../components/navigation/Header';
+import { WaitingTimeBadge } from '../../components/review/WaitingTimeBadge';
 import { DISPUTE_CATEGORY_LABELS } from '../../constants/orderLabels';
-import { useServerTime } from '../../hooks/useServerTime';
 import type { StackScreenProps } from '../../navigation/types';
 import { useListDisputedOrdersInfiniteQuery } from '../../services/ordersApi';
 import type { Dispute, Order } from '../../types/api';
 import { formatCents } from '../../utils/money';
 import { formatHandle } from '../../utils/text';
-import { formatDuration } from '../../utils/time';
 
 export const DisputeQueueScreen = ({
   navigation,
@@ -65,17 +63,14 @@ const DisputedOrderCard = ({ order }: { order: Order }): JSX.Element => (
   </Card>
 );
 
-const DisputeExcerpt = ({ dispute }: { dispute: Dispute }): JSX.Element => {
-  const waitingTime = useServerTime(nowMs => formatDuration(nowMs - Date.parse(dispute.createdAt)));
-  return (
-    <Column gap={4}>
-      <Row justify="space-between">
-        <Text variant="bodyStrong">{DISPUTE_CATEGORY_LABELS[dispute.category]}</Text>
-        <Badge label={`Waiting ${waitingTime}`} tone="accent" />
-      </Row>
-      <Text color="textSecondary" numberOfLines={2}>
-        {dispute.description}
-      </Text>
-    </Column>
-  );
-};
+const DisputeExcerpt = ({ dispute }: { dispute: Dispute }): JSX.Element => (
+  <Column gap={4}>
+    <Row justify="space-between" isWrapping>
+      <Text variant="bodyStrong">{DISPUTE_CATEGORY_LABELS[dispute.category]}</Text>
+      <WaitingTimeBadge queuedAt={dispute.createdAt} />
+    </Row>
+    <Text color="textSecondary" numberOfLines={2}>
+      {dispute.description}
+    </Text>
+  </Column>
+);

@@ -17,6 +17,7 @@ import { StarPicker } from '../../components/orders/StarPicker';
 import type { StackScreenProps } from '../../navigation/types';
 import { useGetOrderQuery, useRateSellerMutation } from '../../services/ordersApi';
 import type { Order } from '../../types/api';
+import { ignoreApiError } from '../../utils/ignoreApiError';
 import { formatHandle } from '../../utils/text';
 
 const MAX_COMMENT_LENGTH = 500;
@@ -48,7 +49,9 @@ const RatingForm = ({ order }: { order: Order }): JSX.Element => {
       form={form}
       submitLabel="Submit rating"
       successMessage="Thanks for your rating"
-      onSubmit={values => rateSeller({ orderId: order.id, ...values }).unwrap()}
+      onSubmit={values =>
+        ignoreApiError('already_rated', rateSeller({ orderId: order.id, ...values }).unwrap())
+      }
     >
       <Card>
         <OrderSummary order={order} />

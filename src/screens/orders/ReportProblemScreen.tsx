@@ -16,6 +16,7 @@ import { DISPUTE_CATEGORY_LABELS } from '../../constants/orderLabels';
 import type { StackScreenProps } from '../../navigation/types';
 import { useGetOrderQuery, useOpenDisputeMutation } from '../../services/ordersApi';
 import type { DisputeInput, Order } from '../../types/api';
+import { ignoreApiError } from '../../utils/ignoreApiError';
 
 const CATEGORY_OPTIONS = Object.entries(DISPUTE_CATEGORY_LABELS).map(([value, label]) => ({
   value,
@@ -47,7 +48,9 @@ const DisputeForm = ({ order }: { order: Order }): JSX.Element => {
       form={form}
       submitLabel="Send report"
       successMessage="Report sent. We'll let you know what we decide."
-      onSubmit={values => openDispute({ orderId: order.id, ...values }).unwrap()}
+      onSubmit={values =>
+        ignoreApiError('already_disputed', openDispute({ orderId: order.id, ...values }).unwrap())
+      }
     >
       <Card>
         <OrderSummary order={order} />

@@ -3,6 +3,7 @@ import {
   buildAddress,
   buildDeliveredOrder,
   buildDigitalOrder,
+  buildDispute,
   buildOrder,
   buildShippedOrder,
   toSellerView,
@@ -61,6 +62,9 @@ export const screens: ScreenDefinition[] = [
       carriers: { prepare: page => getControl(page, 'Carrier: Choose').click() },
       'field-errors': { prepare: page => getControl(page, 'Mark as shipped').click() },
       digital: { responses: { [ORDER_ROUTE]: toSellerView(buildDigitalOrder()) } },
+      disputed: {
+        responses: { [ORDER_ROUTE]: toSellerView(buildOrder({ dispute: buildDispute() })) },
+      },
       correction: { responses: { [ORDER_ROUTE]: toSellerView(buildShippedOrder()) } },
     },
   },

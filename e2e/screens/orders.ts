@@ -24,6 +24,8 @@ const boughtOrder = buildDeliveredOrder({
   }),
 });
 
+const overdueOrder = buildOrder({ isOverdue: true, shipBy: '2027-01-09T17:00:00.000Z' });
+
 const extremeOrder = toSellerView(
   buildShippedOrder({
     listing: buildListing({
@@ -79,9 +81,7 @@ export const screens: ScreenDefinition[] = [
         buildCancelledOrder(),
       ]),
       sold: buildListState(
-        [buildOrder({ isOverdue: true }), buildOrder(), buildUnaddressedOrder()].map(order =>
-          toSellerView(order),
-        ),
+        [overdueOrder, buildOrder(), buildUnaddressedOrder()].map(order => toSellerView(order)),
         selectSold,
       ),
       'sold-empty': buildListState([], selectSold),
@@ -99,7 +99,9 @@ export const screens: ScreenDefinition[] = [
       'needs-address': buildDetailState(buildUnaddressedOrder()),
       'awaiting-shipment': buildDetailState(buildOrder()),
       digital: buildDetailState(toSellerView(buildDigitalOrder())),
-      overdue: buildDetailState(toSellerView(buildOrder({ isOverdue: true }))),
+      'seller-shipped': buildDetailState(toSellerView(buildShippedOrder())),
+      'seller-delivered': buildDetailState(toSellerView(buildDeliveredOrder())),
+      overdue: buildDetailState(toSellerView(overdueOrder)),
       delivered: buildDetailState(boughtOrder),
       rated: buildDetailState(
         buildDeliveredOrder({

@@ -71,6 +71,16 @@ export const screens: ScreenDefinition[] = [
           canModerate: true,
         }),
       },
+      rejected: {
+        responses: buildReviewResponses({
+          listing: buildPendingListing({
+            ...SAMPLE_CARD,
+            state: 'rejected',
+            rejectReason: 'Add a photo of the grading label.',
+          }),
+          canDecide: false,
+        }),
+      },
       'own-listing': {
         responses: buildReviewResponses({
           listing: buildPendingListing({ ...SAMPLE_CARD, isSeller: true }),

@@ -1,4 +1,4 @@
-import { buildListing, buildPage } from '../../__tests__/support/fixtures';
+import { buildListing, buildPage, buildUser } from '../../__tests__/support/fixtures';
 import {
   buildDraft,
   buildEstimate,
@@ -102,6 +102,14 @@ export const screens: ScreenDefinition[] = [
     name: 'create-listing-new',
     route: 'CreateListing',
     states: {
+      suspended: { user: buildUser({ suspensionReason: 'Two orders were never shipped.' }) },
+      'upload-queued': {
+        isOffline: true,
+        async prepare(page) {
+          await choosePhotos(page);
+          await getControl(page, 'Photo 1, failed', 'radio').waitFor();
+        },
+      },
       uploading: {
         responses: { 'POST /media': PENDING_RESPONSE },
         prepare: page => choosePhotos(page),

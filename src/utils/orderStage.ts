@@ -41,17 +41,9 @@ export function describeOrderStage(order: Order): StageDescription {
         message: "The payment is on hold and the order's deadlines are paused until we decide.",
       };
     case 'delivered':
-      return {
-        title: 'Order complete',
-        message: order.canRate
-          ? 'Enjoy it! Your rating helps other members choose a seller.'
-          : 'The item was delivered and the payment went through.',
-      };
+      return describeDeliveredOrder(order);
     case 'cancelled':
-      return {
-        title: 'Cancelled and refunded',
-        message: `${CANCEL_REASON_MESSAGES[order.cancelReason ?? 'dispute']} Every payment went back to its wallet.`,
-      };
+      return describeCancelledOrder(order);
   }
 }
 
@@ -63,12 +55,19 @@ function describeMissingAddress({ role, isDigital, cancelsAt }: Order): StageDes
     : { title: 'Waiting for the buyer', message: `They must add ${subject} ${deadline}.` };
 }
 
-function describeUnshippedOrder({ role, shipBy, cancelsAt, isOverdue }: Order): StageDescription {
-  const message = `If it still hasn't shipped by ${formatDeadline(cancelsAt)}, the order is cancelled and everyone who paid is refunded.`;
+function describeUnshippedOrder(order: Order): StageDescription {
+  const { role, isDigital, shipBy, cancelsAt, isOverdue } = order;
+  const consequence = role === 'buyer' ? 'cancel it and refund you' : 'cancel and refund it';
+  const message = `If it hasn't ${isDigital ? 'been sent' : 'shipped'} by ${formatDeadline(cancelsAt)}, we ${consequence}.`;
   if (isOverdue || shipBy === null) {
-    return { title: 'Shipping is overdue', message };
+    return { title: isDigital ? 'Transfer is overdue' : 'Shipping is overdue', message };
   }
-  return { title: `${role === 'seller' ? 'Ship' : 'Ships'} by ${formatMonthDay(shipBy)}`, message };
+  const sellerVerb = isDigital ? 'Send' : 'Ship';
+  const buyerVerb = isDigital ? 'Arrives' : 'Ships';
+  return {
+    title: `${role === 'seller' ? sellerVerb : buyerVerb} by ${formatMonthDay(shipBy)}`,
+    message,
+  };
 }
 
 function describeShippedOrder({ isDigital, autoDeliversAt, disputeBy }: Order): StageDescription {
@@ -77,6 +76,28 @@ function describeShippedOrder({ isDigital, autoDeliversAt, disputeBy }: Order): 
     message: disputeBy
       ? `Mark it as delivered once you have it. If anything is wrong, tell us by ${formatDeadline(disputeBy)}.`
       : `Unless it's confirmed sooner, we mark it as delivered on ${formatDeadline(autoDeliversAt)}.`,
+  };
+}
+
+function describeDeliveredOrder({ role, canRate }: Order): StageDescription {
+  const messagesByRole = {
+    buyer: canRate
+      ? 'Enjoy it! Your rating helps other members choose a seller.'
+      : 'Enjoy it, and thanks for rating the seller.',
+    seller: 'It was delivered, and your earnings went to your wallet.',
+    reviewer: 'It was delivered, and the seller was paid.',
+  };
+  return { title: 'Order complete', message: messagesByRole[role] };
+}
+
+function describeCancelledOrder({ role, cancelReason }: Order): StageDescription {
+  const refundMessage =
+    role === 'buyer'
+      ? 'What you paid went back to your wallet.'
+      : 'Everyone who paid was refunded.';
+  return {
+    title: 'Cancelled and refunded',
+    message: `${CANCEL_REASON_MESSAGES[cancelReason ?? 'dispute']} ${refundMessage}`,
   };
 }
 

@@ -38,21 +38,12 @@ function buildCreatedStep({ role, status, buyer, seller, createdAt }: Order): Ti
   };
 }
 
-function buildShippedStep({
-  role,
-  status,
-  buyer,
-  shippedAt,
-  shipBy,
-  isDigital,
-}: Order): TimelineStep {
-  const step = { title: 'Shipped', reachedAt: shippedAt };
+function buildShippedStep(order: Order): TimelineStep {
+  const { role, status, buyer, shippedAt, shipBy, isDigital, isOverdue } = order;
+  const step = { title: isDigital ? 'Sent' : 'Shipped', reachedAt: shippedAt };
   if (shippedAt === null) {
-    return {
-      ...step,
-      detail: shipBy ? `Due by ${formatMonthDay(shipBy)}` : 'Not sent yet',
-      state: 'upcoming',
-    };
+    const deadline = shipBy && `${isOverdue ? 'Was due' : 'Due'} by ${formatMonthDay(shipBy)}`;
+    return { ...step, detail: deadline ?? 'Not sent yet', state: 'upcoming' };
   }
   const recipient = role === 'buyer' ? 'you' : formatHandle(buyer.handle);
   const isCurrent = status === 'shipped';

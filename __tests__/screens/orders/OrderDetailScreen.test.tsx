@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
 import { createErrorResponse, getRequests, mockRoute } from '../../support/mockApi';
 import {
   buildCancelledOrder,
   buildDeliveredOrder,
+  buildDigitalOrder,
   buildDispute,
   buildDisputedOrder,
   buildOrder,
@@ -22,6 +23,7 @@ it.each([
   ['the address deadline', buildUnaddressedOrder(), /Add a shipping address by Feb 5 at 12:00 PM/],
   ['the shipping deadline to the buyer', buildOrder(), 'Ships by Jan 13'],
   ['the shipping deadline to the seller', toSellerView(buildOrder()), 'Ship by Jan 13'],
+  ['the deadline of a digital order', toSellerView(buildDigitalOrder()), 'Send by Jan 13'],
   ['the cancellation time', buildOrder(), /hasn't shipped by Jan 20 at 12:00 PM/],
   ['that shipping is overdue', buildOrder({ isOverdue: true }), 'Shipping is overdue'],
   [
@@ -62,6 +64,8 @@ it.each([
   ['Correct tracking number', 'ShipOrder', toSellerView(buildShippedOrder())],
   ['Rate seller', 'RateSeller', buildDeliveredOrder()],
   ['Report a problem', 'ReportProblem', buildShippedOrder()],
+  ['Something wrong?', 'ReportProblem', buildShippedOrder()],
+  ['Open Wallet', 'Wallet', buildCancelledOrder()],
   ['View listing', 'ListingDetail', buildOrder()],
   ['View certificate', 'Certificate', buildOrder()],
 ])('leads from "%s" to %s', async (label, expectedRouteName, order) => {
@@ -79,6 +83,26 @@ it("opens the carrier's tracking page", async () => {
   await pressControl('Track with UPS');
 
   expect(openUrl).toHaveBeenCalledWith('https://carrier.test/1Z999AA10123456784');
+});
+
+it('lets the seller share the address with a label app', async () => {
+  const shareContent = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await renderOrder(toSellerView(buildOrder()));
+
+  await pressControl('Share shipping address');
+
+  expect(shareContent).toHaveBeenCalledWith({
+    message: 'Maya Chen\n350 Fifth Avenue\nApt 4\nNew York, NY 10118\nUnited States',
+  });
+});
+
+it('disables Mark as delivered while offline', async () => {
+  const device = await renderOrder(buildShippedOrder());
+  await screen.findByText('On its way');
+
+  act(() => device.setIsConnected(false));
+
+  expect(screen.getByRole('button', { name: 'Mark as delivered' })).toBeDisabled();
 });
 
 it('sends no delivery request when the buyer declines the confirmation', async () => {

@@ -64,6 +64,14 @@ it('warns the seller about an open report', async () => {
   expect(await screen.findByText('The buyer reported a problem')).toBeOnTheScreen();
 });
 
+it('promises no earnings while a report is open', async () => {
+  await renderShipOrder(buildOrder({ dispute: buildDispute() }));
+
+  await screen.findByLabelText('Tracking number');
+
+  expect(screen.queryByText('You earn $435.00')).toBeNull();
+});
+
 it("shows the server's refusal", async () => {
   mockRoute(
     SHIP_ROUTE,

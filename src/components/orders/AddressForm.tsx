@@ -97,7 +97,7 @@ const AddressFields = ({ form, countries }: AddressFieldsProps): JSX.Element => 
           isInline
         />
       ) : (
-        <DetailRow label="This item ships to" value={COUNTRY_LABELS[field.value]} />
+        <DetailRow label="Ships to" value={COUNTRY_LABELS[field.value]} />
       )}
       <AddressField
         form={form}

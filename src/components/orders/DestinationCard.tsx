@@ -3,12 +3,14 @@ import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { JSX } from 'react';
 import { COUNTRY_LABELS } from '../../constants/labels';
+import { useShareText } from '../../hooks/useShareText';
 import type { Address, Order } from '../../types/api';
 import { Card, Icon, Row, Text, TextButton } from '../common';
 
 /** The order's shipping address or delivery email. It renders nothing until there is one. */
 export const DestinationCard = ({ order }: { order: Order }): JSX.Element | null => {
   const navigation = useNavigation();
+  const shareText = useShareText();
   const destination = order.address ? formatAddress(order.address) : order.deliveryEmail;
   if (destination === null) {
     return null;
@@ -28,6 +30,13 @@ export const DestinationCard = ({ order }: { order: Order }): JSX.Element | null
             label="Change"
             accessibilityLabel={`Change ${title.toLowerCase()}`}
             onPress={() => navigation.navigate('OrderAddress', { orderId: order.id })}
+          />
+        )}
+        {order.canShip && (
+          <TextButton
+            label="Share"
+            accessibilityLabel={`Share ${title.toLowerCase()}`}
+            onPress={() => shareText(destination)}
           />
         )}
       </Row>

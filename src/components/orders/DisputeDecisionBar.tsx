@@ -41,6 +41,7 @@ export const DisputeDecisionBar = ({ review, onDecided }: DisputeDecisionBarProp
             />
             <Button
               label="Cancel and refund"
+              variant="dangerOutlined"
               isFlexible
               requiresConnection
               onPress={() => setPendingAction('refund')}
@@ -52,7 +53,7 @@ export const DisputeDecisionBar = ({ review, onDecided }: DisputeDecisionBarProp
         isVisible={pendingAction === 'dismiss'}
         icon={Scale}
         title="Dismiss this dispute?"
-        message="The order's deadlines resume, and the buyer can't report it again. Both members see your reason."
+        message="The order's deadlines resume, and the buyer can't report it again. Both parties see your reason."
         confirmLabel="Dismiss dispute"
         cancelLabel="Go back"
         onConfirm={reason => submitDecision('dismiss', reason)}
@@ -62,7 +63,7 @@ export const DisputeDecisionBar = ({ review, onDecided }: DisputeDecisionBarProp
         isVisible={pendingAction === 'refund'}
         icon={RotateCcw}
         title="Cancel this order?"
-        message={`${formatCents(refundCents)} goes back to ${formatCount(payerCount, 'member')}, and the seller earns nothing. The buyer and seller see your reason.`}
+        message={`${formatCents(refundCents)} ${order.listing.currency} goes back to ${formatCount(payerCount, 'member')}, and the seller earns nothing. Both parties see your reason.`}
         confirmLabel={`Refund ${formatCents(refundCents)}`}
         cancelLabel="Go back"
         isDestructive

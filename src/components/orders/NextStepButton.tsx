@@ -64,6 +64,7 @@ export const NextStepButton = ({ order, isInCard }: NextStepButtonProps): JSX.El
         icon={step.icon}
         variant={isOptional ? 'outlined' : 'filled'}
         isSmall={isInCard}
+        requiresConnection={step.routeName === null}
         onPress={startStep}
       />
       <DeliveryDialog

@@ -3,7 +3,8 @@ import type { Order, OrderEarnings } from '../../types/api';
 import { formatCents } from '../../utils/money';
 import { getOrderStage } from '../../utils/orderStage';
 import { formatDate } from '../../utils/time';
-import { Badge, Card, DetailRow, Divider, Row, Text, type BadgeProps } from '../common';
+import { Badge, Card, Divider, Row, Text, type BadgeProps } from '../common';
+import { FeeRows } from '../selling/FeeRows';
 
 const STATUS_BADGES: Record<OrderEarnings['status'], BadgeProps> = {
   pending: { label: 'Pending', tone: 'accent' },
@@ -25,7 +26,7 @@ export const OrderEarningsCard = ({ order }: { order: Order }): JSX.Element | nu
         </Text>
         <Badge {...STATUS_BADGES[earnings.status]} />
       </Row>
-      {earnings.status !== 'voided' && <FeeLines earnings={earnings} />}
+      {earnings.status !== 'voided' && <EarningsBreakdown earnings={earnings} />}
       <Text variant="caption" color="textSecondary">
         {describeRelease(order, earnings)}
       </Text>
@@ -33,11 +34,9 @@ export const OrderEarningsCard = ({ order }: { order: Order }): JSX.Element | nu
   );
 };
 
-const FeeLines = ({ earnings }: { earnings: OrderEarnings }): JSX.Element => (
+const EarningsBreakdown = ({ earnings }: { earnings: OrderEarnings }): JSX.Element => (
   <>
-    <DetailRow label="Sale price" value={formatCents(earnings.priceCents)} />
-    <DetailRow label="Platform fee (10%)" value={formatCents(-earnings.platformFeeCents)} />
-    <DetailRow label="Processing fee (3%)" value={formatCents(-earnings.processingFeeCents)} />
+    <FeeRows priceLabel="Sale price" fees={earnings} />
     <Divider />
     <Row accessible justify="space-between">
       <Text variant="headline">You earn</Text>

@@ -6,9 +6,8 @@ import { useColors } from '../../hooks/useColors';
 import type { EarningsEstimate } from '../../hooks/useEarningsEstimate';
 import type { Estimate } from '../../types/api';
 import { formatCents } from '../../utils/money';
-import { Column, DetailRow, Divider, HeroCard, Icon, Row, Text } from '../common';
-
-const HERO_ROW_COLORS = { labelColor: 'onHeroSecondary', valueColor: 'onHero' } as const;
+import { Column, Divider, HeroCard, Icon, Row, Text } from '../common';
+import { FeeRows } from './FeeRows';
 
 export const EarningsCard = ({ estimate, isUnavailable }: EarningsEstimate): JSX.Element => (
   <HeroCard style={styles.card}>
@@ -52,23 +51,7 @@ const EstimateBreakdown = ({ estimate }: { estimate: Estimate }): JSX.Element =>
           style={[styles.share, { flex: processingFeeCents, backgroundColor: colors.onHero }]}
         />
       </Row>
-      <Column gap={6}>
-        <DetailRow
-          label="Total price"
-          value={formatCents(estimate.priceCents)}
-          {...HERO_ROW_COLORS}
-        />
-        <DetailRow
-          label="Platform fee (10%)"
-          value={formatCents(-platformFeeCents)}
-          {...HERO_ROW_COLORS}
-        />
-        <DetailRow
-          label="Processing fee (3%)"
-          value={formatCents(-processingFeeCents)}
-          {...HERO_ROW_COLORS}
-        />
-      </Column>
+      <FeeRows priceLabel="Total price" fees={estimate} isOnHero />
       {roundingSurplusCents > 0 && (
         <Text variant="caption" color="onHeroSecondary">
           The spot price is rounded up, so buyers pay {formatCents(roundingSurplusCents)} more than

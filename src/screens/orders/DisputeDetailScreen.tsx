@@ -23,7 +23,7 @@ import { ShipmentCard } from '../../components/orders/ShipmentCard';
 import type { StackScreenProps } from '../../navigation/types';
 import { useGetDisputeReviewQuery } from '../../services/ordersApi';
 import type { DisputeReview, PublicUser } from '../../types/api';
-import { formatCount, formatHandle } from '../../utils/text';
+import { formatCount, formatHandle, formatInteger } from '../../utils/text';
 import { formatDate } from '../../utils/time';
 
 export const DisputeDetailScreen = ({
@@ -78,7 +78,7 @@ const ListingDescription = ({ review }: { review: DisputeReview }): JSX.Element 
         As listed
       </Text>
       <DetailRow label="Condition" value={review.listingCondition} />
-      <Text>{review.listingDescription}</Text>
+      <Text>{review.listingDescription || 'No description.'}</Text>
       <Button
         label={`View ${formatCount(photoUrls.length, 'photo')}`}
         variant="soft"
@@ -92,8 +92,8 @@ const ListingDescription = ({ review }: { review: DisputeReview }): JSX.Element 
 };
 
 const Parties = ({ review: { order, sellerHistory } }: { review: DisputeReview }): JSX.Element => {
-  const completedSales = formatCount(sellerHistory.completedSaleCount, 'completed sale');
-  const unshippedOrders = formatCount(sellerHistory.unshippedOrderCount, 'unshipped order');
+  const completedSales = formatCount(sellerHistory.completedSaleCount, 'sale');
+  const unshippedOrders = `${formatInteger(sellerHistory.unshippedOrderCount)} never shipped`;
   return (
     <ListGroup>
       <PartyRow

@@ -55,7 +55,7 @@ const DisputedOrderCard = ({ order }: { order: Order }): JSX.Element => (
   <Card>
     <ListingRow
       listing={order.listing}
-      subtitle={`${formatCents(order.priceCents)} ${order.listing.currency} · Sold by ${formatHandle(order.seller.handle)}`}
+      subtitle={`${formatHandle(order.seller.handle)} · ${formatCents(order.priceCents)} ${order.listing.currency}`}
       trailing={<Icon icon={ChevronRight} color="textSecondary" />}
     />
     <Divider />

@@ -67,6 +67,7 @@ const DisputeForm = ({ order }: { order: Order }): JSX.Element => {
           control={form.control}
           name="description"
           label="What happened?"
+          placeholder="What you expected, and what you got"
           hint="You can report an order once. The seller sees this too."
           rules={{ required: 'Tell us what happened.' }}
           multiline

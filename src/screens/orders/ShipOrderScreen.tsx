@@ -30,7 +30,7 @@ const CARRIERS_BY_CURRENCY: Record<Currency, Carrier[]> = {
 
 const TRACKING_NUMBER_FIELD = {
   label: 'Tracking number',
-  hint: 'Spaces and dashes are fine. You can correct it until delivery.',
+  hint: 'You can correct it until delivery.',
   rules: { required: 'Enter the tracking number.' },
   autoCapitalize: 'characters',
 } as const;
@@ -46,7 +46,7 @@ export const ShipOrderScreen = ({ route }: StackScreenProps<'ShipOrder'>): JSX.E
   const query = useGetOrderQuery(route.params.orderId);
   return (
     <Screen
-      header={<StackHeader title={query.currentData?.isDigital ? 'Send order' : 'Ship order'} />}
+      header={<StackHeader title={getScreenTitle(query.currentData)} />}
       offlineMessage="Reconnect to update this order."
     >
       <QueryView query={query}>{order => <ShipmentForm order={order} />}</QueryView>
@@ -63,6 +63,7 @@ const ShipmentForm = ({ order }: { order: Order }): JSX.Element => {
       trackingNo: order.trackingNo ?? '',
     },
   });
+  const isDisputed = getOrderStage(order) === 'disputed';
   const statusLabel = isDigital ? 'sent' : 'shipped';
   return (
     <FormLayout
@@ -71,7 +72,7 @@ const ShipmentForm = ({ order }: { order: Order }): JSX.Element => {
       successMessage={canEditTracking ? 'Correction saved' : `Marked as ${statusLabel}`}
       onSubmit={values => shipOrder({ orderId: order.id, ...values }).unwrap()}
     >
-      {getOrderStage(order) === 'disputed' && (
+      {isDisputed && (
         <Notice
           tone="accent"
           icon={Scale}
@@ -94,10 +95,11 @@ const ShipmentForm = ({ order }: { order: Order }): JSX.Element => {
           {...(isDigital ? TRANSFER_REFERENCE_FIELD : TRACKING_NUMBER_FIELD)}
         />
       </Card>
-      {order.canShip && order.earnings && (
+      {order.canShip && order.earnings && !isDisputed && (
         <Notice
           icon={Wallet}
-          message={`You get ${formatCents(order.earnings.earningsCents)} on delivery, or 14 days after it's ${statusLabel}.`}
+          title={`You earn ${formatCents(order.earnings.earningsCents)}`}
+          message={`Released on delivery, or 14 days after it's ${statusLabel}.`}
         />
       )}
     </FormLayout>
@@ -124,3 +126,10 @@ const CarrierField = ({ control }: { control: Control<ShipmentInput> }): JSX.Ele
     />
   );
 };
+
+function getScreenTitle(order: Order | undefined): string {
+  if (order?.canEditTracking) {
+    return order.isDigital ? 'Correct reference' : 'Correct tracking';
+  }
+  return order?.isDigital ? 'Send order' : 'Ship order';
+}

@@ -16,7 +16,7 @@ export const ShippingAddressScreen = (): JSX.Element => {
       <AddressForm
         address={user.address}
         countries={['CA', 'US']}
-        privacyMessage="We add it to new orders only. Just that order's seller and our staff can see it."
+        privacyMessage="It applies to new orders. Only their sellers and our staff can see it."
         onSubmit={address => setSavedAddress(address).unwrap()}
       />
     </Screen>

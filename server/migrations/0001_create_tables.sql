@@ -118,6 +118,7 @@ CREATE TABLE "listings" (
 	"ticket_due_at" timestamp (3) with time zone,
 	"expiry_due_at" timestamp (3) with time zone,
 	"draw_due_at" timestamp (3) with time zone,
+	"almost_full_alert_due_at" timestamp (3) with time zone,
 	"draw_failed_at" timestamp (3) with time zone,
 	"draw_failure_message" text,
 	CONSTRAINT "listings_sold_count_check" CHECK ("listings"."sold_count" between 0 and "listings"."spot_count"),
@@ -368,6 +369,7 @@ CREATE INDEX "listings_drawn_index" ON "listings" USING btree ("currency","close
 CREATE INDEX "listings_ticket_due_index" ON "listings" USING btree ("ticket_due_at") WHERE "listings"."ticket_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "listings_expiry_due_index" ON "listings" USING btree ("expiry_due_at") WHERE "listings"."expiry_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "listings_draw_due_index" ON "listings" USING btree ("draw_due_at") WHERE "listings"."draw_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "listings_almost_full_alert_due_index" ON "listings" USING btree ("almost_full_alert_due_at") WHERE "listings"."almost_full_alert_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "photos_user_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_deletion_due_index" ON "photos" USING btree ("deletion_due_at") WHERE "photos"."deletion_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint

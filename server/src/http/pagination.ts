@@ -9,8 +9,8 @@ export interface Page<Item> {
   nextPage: number | null;
 }
 
-interface OrderedQuery<Row> {
-  limit(rowCount: number): { offset(rowCount: number): PromiseLike<Row[]> };
+interface OrderedQuery<PageQuery> {
+  limit(rowCount: number): { offset(rowCount: number): PageQuery };
 }
 
 export const pageQuerySchema = z.object({
@@ -28,9 +28,23 @@ export function createPageSchema<Item extends z.ZodType>(
   return z.object({ items: z.array(itemSchema), nextPage: z.int().nullable() });
 }
 
-export async function fetchPage<Row>(query: OrderedQuery<Row>, page: number): Promise<Page<Row>> {
+export async function fetchPage<Row>(
+  query: OrderedQuery<PromiseLike<Row[]>>,
+  page: number,
+): Promise<Page<Row>> {
+  return toPage(await limitToPage(query, page), page);
+}
+
+/**
+ * For a subquery that reads indexed columns only: the rows of earlier pages are then skipped inside
+ * the index, instead of being fetched and joined. Pass the outer query's rows to `toPage`.
+ */
+export function limitToPage<PageQuery>(query: OrderedQuery<PageQuery>, page: number): PageQuery {
   // The extra row tells whether another page exists.
-  const rows = await query.limit(PAGE_SIZE + 1).offset((page - 1) * PAGE_SIZE);
+  return query.limit(PAGE_SIZE + 1).offset((page - 1) * PAGE_SIZE);
+}
+
+export function toPage<Row>(rows: Row[], page: number): Page<Row> {
   const hasNextPage = rows.length > PAGE_SIZE && page < MAX_PAGE;
   return { items: rows.slice(0, PAGE_SIZE), nextPage: hasNextPage ? page + 1 : null };
 }

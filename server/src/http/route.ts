@@ -92,7 +92,7 @@ export function defineRoute<const Definition extends RouteDefinition>(
             }
           : undefined;
 
-      const input = { ...parsedRequest, user, idempotencyKey, request, response };
+      const input = { user, idempotencyKey, request, response, ...parsedRequest };
       sendResult(
         response,
         definition,

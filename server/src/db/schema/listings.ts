@@ -80,6 +80,7 @@ export const listings = pgTable(
     ticketDueAt: timestamptz(),
     expiryDueAt: timestamptz(),
     drawDueAt: timestamptz(),
+    almostFullAlertDueAt: timestamptz(),
     /** Time of the first failed draw attempt. */
     drawFailedAt: timestamptz(),
     drawFailureMessage: text(),
@@ -121,6 +122,9 @@ export const listings = pgTable(
     index('listings_draw_due_index')
       .on(table.drawDueAt)
       .where(sql`${table.drawDueAt} is not null`),
+    index('listings_almost_full_alert_due_index')
+      .on(table.almostFullAlertDueAt)
+      .where(sql`${table.almostFullAlertDueAt} is not null`),
   ],
 );
 

@@ -2,7 +2,7 @@ import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import { listings } from '../../db/schema/listings.js';
 import { entries, spots } from '../../db/schema/spots.js';
-import { fetchPage, mapPage, type Page } from '../../http/pagination.js';
+import { limitToPage, mapPage, toPage, type Page } from '../../http/pagination.js';
 import { listingSummaryColumns, toListingSummary } from '../listings/listing-summary.js';
 import type { EntriesQuery, Entry } from './schemas.js';
 
@@ -11,13 +11,21 @@ export async function listEntries(
   userId: string,
   { status, page }: EntriesQuery,
 ): Promise<Page<Entry>> {
+  const isListed = and(eq(entries.userId, userId), eq(entries.status, status));
+  const sortOrder = [desc(entries.updatedAt), desc(entries.listingId)];
+  const sortedIds = db
+    .select({ listingId: entries.listingId })
+    .from(entries)
+    .where(isListed)
+    .orderBy(...sortOrder);
+  const pageIds = limitToPage(sortedIds, page).as('page_ids');
   const query = db
     .select({ entry: entries, listing: listingSummaryColumns })
-    .from(entries)
+    .from(pageIds)
+    .innerJoin(entries, and(eq(entries.listingId, pageIds.listingId), eq(entries.userId, userId)))
     .innerJoin(listings, eq(listings.id, entries.listingId))
-    .where(and(eq(entries.userId, userId), eq(entries.status, status)))
-    .orderBy(desc(entries.updatedAt), desc(entries.listingId));
-  const rows = await fetchPage(query, page);
+    .orderBy(...sortOrder);
+  const rows = toPage(await query, page);
   const listingIds = rows.items.map(row => row.listing.id);
   const spotNumbersByListingId = await findOwnedSpotNumbers(db, userId, listingIds);
 

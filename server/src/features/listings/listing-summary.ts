@@ -26,5 +26,5 @@ export const listingSummaryColumns = {
 export function toListingSummary(
   listing: Pick<ListingRow, keyof typeof listingSummaryColumns>,
 ): ListingSummary {
-  return { ...listing, thumbnailUrl: getThumbnailUrl(listing.photoUrls) };
+  return { thumbnailUrl: getThumbnailUrl(listing.photoUrls), ...listing };
 }

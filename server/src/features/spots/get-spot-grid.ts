@@ -37,7 +37,7 @@ const spotGridQuery = definePreparedQuery('select_spot_grid', db => {
       holds: aggregateSpots<{ number: number; heldUntil: string }>(hold, and(isHeld, isOwn)),
     })
     .from(listings)
-    .leftJoin(spots, eq(spots.listingId, listings.id))
+    .leftJoin(spots, and(eq(spots.listingId, listings.id), ne(spots.state, 'free')))
     .where(eq(listings.id, bindParameter('listingId')))
     .groupBy(listings.id);
 });

@@ -12,6 +12,7 @@ import { lockListing } from '../listings/find-listing.js';
 import { transitionListing } from '../listings/listing-states.js';
 import { createNotifications } from '../notifications/create-notifications.js';
 import { debitWallet } from '../wallet/ledger.js';
+import { scheduleAlmostFullAlerts } from '../watchlist/send-alerts.js';
 import { resetHoldPeriod } from './hold-cooldown.js';
 import type { Purchase } from './schemas.js';
 import { assertCanBuySpots, SpotsTakenError } from './spot-rules.js';
@@ -100,6 +101,8 @@ export function purchaseSpots(
     const isFilled = soldCount === listing.spotCount;
     if (isFilled) {
       await markListingFilled(tx, listing, now);
+    } else {
+      await scheduleAlmostFullAlerts(tx, { ...listing, soldCount }, spotCount, now);
     }
     return {
       purchaseTxnId: payment.id,

@@ -6,28 +6,30 @@ import { orders } from '../../db/schema/orders.js';
 import { topups } from '../../db/schema/payments.js';
 import { payouts } from '../../db/schema/payouts.js';
 import { walletTxns } from '../../db/schema/wallet.js';
-import { fetchPage, type Page } from '../../http/pagination.js';
+import { limitToPage, toPage, type Page } from '../../http/pagination.js';
 import type { WalletTransaction } from './schemas.js';
 
-export function listTransactions(
+export async function listTransactions(
   db: Queryable,
   userId: string,
   page: number,
 ): Promise<Page<WalletTransaction>> {
-  return fetchTransactionPage(db, eq(walletTxns.userId, userId), page);
+  const isOwn = eq(walletTxns.userId, userId);
+  const sequences = db
+    .select({ sequence: walletTxns.sequence })
+    .from(walletTxns)
+    .where(isOwn)
+    .orderBy(desc(walletTxns.sequence));
+  const isOnPage = sql`${walletTxns.sequence} = any(array${limitToPage(sequences, page)})`;
+  return toPage(await findTransactions(db, and(isOwn, isOnPage)), page);
 }
 
 export async function getTransaction(db: Queryable, id: string): Promise<WalletTransaction> {
-  const { items } = await fetchTransactionPage(db, eq(walletTxns.id, id), 1);
-  return getSingleRow(items);
+  return getSingleRow(await findTransactions(db, eq(walletTxns.id, id)));
 }
 
-function fetchTransactionPage(
-  db: Queryable,
-  condition: SQL,
-  page: number,
-): Promise<Page<WalletTransaction>> {
-  const query = db
+function findTransactions(db: Queryable, condition: SQL | undefined): Promise<WalletTransaction[]> {
+  return db
     .select({
       ...getTableColumns(walletTxns),
       listingTitle: listings.title,
@@ -51,5 +53,4 @@ function fetchTransactionPage(
     .leftJoin(payouts, eq(payouts.id, walletTxns.id))
     .where(condition)
     .orderBy(desc(walletTxns.sequence));
-  return fetchPage(query, page);
 }

@@ -1,11 +1,13 @@
-import { and, eq, gte, inArray, lte, type SQL } from 'drizzle-orm';
-import { runTransaction } from '../../db/database.js';
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { runTransaction, type Transaction } from '../../db/database.js';
 import { users } from '../../db/schema/accounts.js';
 import { listings, type ListingRow } from '../../db/schema/listings.js';
 import type { NotificationKind } from '../../db/schema/notifications.js';
 import { watches } from '../../db/schema/watches.js';
 import type { Dependencies } from '../../dependencies.js';
+import { processDueRows } from '../../jobs/process-due-rows.js';
 import { formatCount } from '../../utils/format.js';
+import { MINUTE_MS } from '../../utils/time.js';
 import { isSelfExcluded } from '../accounts/restrictions.js';
 import { ALMOST_FULL_RATIO } from '../discovery/live-listings.js';
 import { listingSummaryColumns } from '../listings/listing-summary.js';
@@ -23,16 +25,24 @@ interface Alert {
   changes: Partial<typeof watches.$inferInsert>;
 }
 
+/** Makes the alerts due if the sale of the last `purchasedCount` spots crossed the threshold. */
+export async function scheduleAlmostFullAlerts(
+  tx: Transaction,
+  { id, spotCount, soldCount }: Pick<ListingRow, 'id' | 'spotCount' | 'soldCount'>,
+  purchasedCount: number,
+  now: Date,
+): Promise<void> {
+  const thresholdCount = spotCount * ALMOST_FULL_RATIO;
+  if (soldCount >= thresholdCount && soldCount - purchasedCount < thresholdCount) {
+    await tx.update(listings).set({ almostFullAlertDueAt: now }).where(eq(listings.id, id));
+  }
+}
+
 export function sendAlmostFullAlerts(dependencies: Dependencies): Promise<number> {
-  return sendDueAlerts(dependencies, {
-    kind: 'watchlist_almost_full',
-    description: 'is almost full',
-    dueCondition: and(
-      eq(watches.isAlmostFullAlertPending, true),
-      eq(listings.state, 'live'),
-      gte(listings.soldRatio, ALMOST_FULL_RATIO),
-    ),
-    changes: { isAlmostFullAlertPending: false },
+  return processDueRows(dependencies, {
+    dueAtColumn: listings.almostFullAlertDueAt,
+    retryDelayMs: MINUTE_MS,
+    processRow: listingId => alertWatchers(dependencies, listingId),
   });
 }
 
@@ -43,6 +53,24 @@ export function sendEndingSoonAlerts(dependencies: Dependencies): Promise<number
     dueCondition: lte(watches.endingAlertDueAt, dependencies.clock.getCurrentTime()),
     changes: { endingAlertDueAt: null },
   });
+}
+
+async function alertWatchers(dependencies: Dependencies, listingId: string): Promise<void> {
+  const { db, clock } = dependencies;
+  const isPending = and(eq(watches.listingId, listingId), watches.isAlmostFullAlertPending);
+  await sendDueAlerts(dependencies, {
+    kind: 'watchlist_almost_full',
+    description: 'is almost full',
+    dueCondition: isPending,
+    changes: { isAlmostFullAlertPending: false },
+  });
+
+  // Watches remain if they exceeded the batch or were locked.
+  const hasPendingWatches = (await db.$count(watches, isPending)) > 0;
+  await db
+    .update(listings)
+    .set({ almostFullAlertDueAt: hasPendingWatches ? clock.getCurrentTime() : null })
+    .where(eq(listings.id, listingId));
 }
 
 /** An alert for a closed listing or a self-excluded member is discarded, not postponed. */

@@ -14,6 +14,7 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
       withdrawableCents: 4_350,
       currency: 'USD',
     },
+    liveListingCount: 2,
     completedSaleCount: 230,
     unshippedOrderCount: 1,
     canSuspend: true,

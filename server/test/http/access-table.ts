@@ -84,6 +84,7 @@ export const REVIEWER_OPERATION_IDS = [
   'getQueueCounts',
   'listDisputedOrders',
   'listFailingDraws',
+  'listMemberListings',
   'listMemberOrders',
   'listMemberTransactions',
   'listPayoutQueue',

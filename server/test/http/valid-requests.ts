@@ -154,6 +154,7 @@ export const VALID_REQUEST_FACTORIES = {
     body: { handleOrEmail: (await createUser()).handle },
   }),
   getMember: defineResourceRequest(createUser),
+  listMemberListings: defineResourceRequest(createUser),
   listMemberOrders: defineResourceRequest(createUser),
   listMemberTransactions: defineResourceRequest(createUser),
   suspendMember: defineResourceRequest(createUser, { body: REASON }),

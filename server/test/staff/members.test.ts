@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createDrawnListing } from '../support/listings.js';
+import {
+  createDrawnListing,
+  createLiveListing,
+  createPendingListing,
+} from '../support/listings.js';
 import { listStaffActions } from '../support/staff.js';
 import { clock } from '../support/test-server.js';
 import { createReviewer, createUser, getJson } from '../support/users.js';
@@ -70,6 +74,25 @@ describe("a member's record", () => {
     );
 
     expect(items).toMatchObject([{ id: listing.orderId, status: 'awaiting_shipment' }]);
+  });
+
+  it('lists their live listings, also in the other currency', async () => {
+    const seller = await createUser({ country: 'CA' });
+    const { id } = await createLiveListing({ seller });
+    await createLiveListing({ seller: await createUser({ country: 'CA' }) });
+
+    const { items } = await getJson(await createReviewer(), `/staff/members/${seller.id}/listings`);
+
+    expect(items).toMatchObject([{ id, currency: 'CAD' }]);
+  });
+
+  it('counts only their listings that are live', async () => {
+    const { seller } = await createLiveListing();
+    await createPendingListing({ seller });
+
+    const member = await getJson(await createReviewer(), `/staff/members/${seller.id}`);
+
+    expect(member.liveListingCount).toBe(1);
   });
 
   it('does not offer a reviewer their own suspension', async () => {

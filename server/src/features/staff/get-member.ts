@@ -4,13 +4,15 @@ import { toPublicUser } from '../accounts/get-user.js';
 import { getSellerHistory } from '../orders/seller-history.js';
 import { getWallet } from '../wallet/get-wallet.js';
 import { findMember } from './find-member.js';
+import { countLiveListings } from './member-listings.js';
 import type { Member } from './schemas.js';
 
 export async function getMember(
-  { db, clock }: Dependencies,
+  dependencies: Dependencies,
   reviewer: SessionUser,
   memberId: string,
 ): Promise<Member> {
+  const { db, clock } = dependencies;
   const member = await findMember(db, memberId);
   const { country, isReviewer, suspensionReason, selfExcludedUntil } = member;
   const isSelfExcluded = selfExcludedUntil !== null && clock.getCurrentTime() < selfExcludedUntil;
@@ -18,6 +20,7 @@ export async function getMember(
     ...toPublicUser(member),
     ...(await getSellerHistory(db, memberId)),
     wallet: await getWallet(db, memberId),
+    liveListingCount: await countLiveListings(dependencies, member),
     country,
     isReviewer,
     suspensionReason,

@@ -1,12 +1,14 @@
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema, reasonInputSchema } from '../../http/validation.js';
+import { listingSummarySchema } from '../listings/schemas.js';
 import { orderSchema, ordersQuerySchema } from '../orders/schemas.js';
 import { listTransactions } from '../wallet/list-transactions.js';
 import { walletTransactionSchema } from '../wallet/schemas.js';
 import { lookUpMember } from './find-member.js';
 import { getMember } from './get-member.js';
 import { listMemberOrders } from './list-member-orders.js';
+import { listMemberListings } from './member-listings.js';
 import { recordMemberView } from './record-member-view.js';
 import { memberLookupSchema, memberReferenceSchema, memberSchema } from './schemas.js';
 import { reinstateMember, suspendMember } from './suspend-member.js';
@@ -72,6 +74,19 @@ export const memberRoutes = [
       await recordMemberView(dependencies, user, params.id);
       return listMemberOrders(dependencies, { viewer: user, userId: params.id, ...query });
     },
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/staff/members/:id/listings',
+      operationId: 'listMemberListings',
+      summary: "List a member's live listings in either currency, newest first",
+      access: 'reviewer',
+      params: idParamsSchema,
+      query: pageQuerySchema,
+      response: createPageSchema(listingSummarySchema),
+    },
+    (dependencies, { params, query }) => listMemberListings(dependencies, params.id, query.page),
   ),
   defineRoute(
     {

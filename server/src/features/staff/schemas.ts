@@ -46,6 +46,7 @@ export const memberSchema = z
       withdrawableCents: true,
       currency: true,
     }),
+    liveListingCount: z.int(),
     completedSaleCount: z.int(),
     unshippedOrderCount: z.int(),
     canSuspend: z.boolean(),

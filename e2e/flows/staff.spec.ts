@@ -71,6 +71,30 @@ test('a member whom a reviewer suspends is told why they cannot buy', async ({
   await expect(getText(page, 'Your account is suspended: Stolen photos')).toBeVisible();
 });
 
+test("a reviewer cancels a suspended seller's live listing in the other currency", async ({
+  page,
+  marketplace,
+  launchAs,
+}) => {
+  const reviewer = await marketplace.getReviewer();
+  const seller = await marketplace.createMember({ country: 'CA' });
+  await marketplace.createLiveListing({ seller });
+  await marketplace.sendRequest(reviewer, `POST /staff/members/${seller.user.id}/suspend`, {
+    reason: 'Stolen photos',
+  });
+  await launchAs(reviewer);
+  await openScreen(page, 'MemberDetail', { userId: seller.user.id });
+
+  await getControl(page, 'Review live listings').click();
+  await getText(page, 'Rookie card').click();
+  await getControl(page, 'Cancel listing').click();
+  await getField(page, 'Reason').fill('Stolen photos');
+  await getControl(page, 'Cancel and refund').click();
+
+  await getControl(page, 'Back').click();
+  await expect(getText(page, 'No live listings')).toBeVisible();
+});
+
 test('a reinstatement appears in the audit log with its reason', async ({
   page,
   marketplace,

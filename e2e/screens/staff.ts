@@ -1,4 +1,4 @@
-import { buildPage, buildUser } from '../../__tests__/support/fixtures';
+import { buildListing, buildPage, buildUser } from '../../__tests__/support/fixtures';
 import { buildOrder } from '../../__tests__/support/orderFixtures';
 import {
   buildFailingDraw,
@@ -9,11 +9,13 @@ import {
 import { buildPayout, buildTransaction } from '../../__tests__/support/walletFixtures';
 import { getControl, getField } from '../support/app';
 import type { ScreenDefinition } from '../support/screenStates';
+import { describeSampleItem } from '../support/selling';
 
 const user = buildUser({ isReviewer: true });
 const params = { userId: 'seller-1' };
 const MEMBER_ROUTE = 'GET /staff/members/seller-1';
 const NOT_FOUND_MESSAGE = 'No member has that handle or email.';
+const JERSEY = describeSampleItem('home-jersey', 'Signed Harbor home jersey');
 
 function buildListScreen(
   name: string,
@@ -68,11 +70,7 @@ export const screens: ScreenDefinition[] = [
         cancellableAt: '2027-01-10T14:30:00.000Z',
         canCancel: true,
       }),
-      buildFailingDraw({
-        id: 'listing-2',
-        title: 'Signed Harbor home jersey',
-        thumbnailUrl: '/media/home-jersey-list.jpg',
-      }),
+      buildFailingDraw(JERSEY),
     ],
     { 'cancel-dialog': { prepare: page => getControl(page, 'Cancel and refund').click() } },
   ),
@@ -110,6 +108,11 @@ export const screens: ScreenDefinition[] = [
         responses: { [MEMBER_ROUTE]: buildSuspendedMember() },
         prepare: page => getControl(page, 'Reinstate member').click(),
       },
+      deleted: {
+        responses: {
+          [MEMBER_ROUTE]: buildMember({ handle: null, liveListingCount: 0, canSuspend: false }),
+        },
+      },
       extremes: {
         responses: {
           [MEMBER_ROUTE]: buildMember({
@@ -131,6 +134,10 @@ export const screens: ScreenDefinition[] = [
     buildPayout({ id: 'transaction-2' }),
     buildTransaction({ topupMethod: 'card' }),
   ]),
+  buildListScreen('member-listings', 'MemberListings', `${MEMBER_ROUTE}/listings`, [
+    buildListing({ title: '2019 Rookie Foil #27, Gem Mint 10' }),
+    buildListing({ ...JERSEY, soldCount: 91 }),
+  ]),
   buildListScreen('member-orders', 'MemberOrders', `${MEMBER_ROUTE}/orders`, [
     buildOrder({ role: 'reviewer' }),
     buildOrder({ id: 'order-2', role: 'reviewer', source: 'bin', status: 'delivered' }),
@@ -145,6 +152,18 @@ export const screens: ScreenDefinition[] = [
       listingTitle: 'Vintage Pennant',
       reason: 'The photos are blurry.',
     }),
-    buildStaffAction({ id: 'action-4', type: 'payout_released', reason: null }),
+    buildStaffAction({
+      id: 'action-4',
+      type: 'payout_released',
+      reason: null,
+      createdAt: '2027-01-09T20:05:00.000Z',
+    }),
+    buildStaffAction({
+      id: 'action-5',
+      type: 'listing_rejected',
+      member: null,
+      reason: 'Add a photo of the back.',
+      createdAt: '2027-01-09T15:30:00.000Z',
+    }),
   ]),
 ];

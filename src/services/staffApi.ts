@@ -36,6 +36,14 @@ const staffApi = api.injectEndpoints({
         params: { page: pageParam },
       }),
     }),
+    listMemberListings: build.infiniteQuery<ResponseOf<'listMemberListings'>, string, number>({
+      infiniteQueryOptions: PAGING_OPTIONS,
+      query: ({ queryArg: userId, pageParam }) => ({
+        url: `/staff/members/${userId}/listings`,
+        params: { page: pageParam },
+      }),
+      providesTags: ['Review'],
+    }),
     listMemberOrders: build.infiniteQuery<
       ResponseOf<'listMemberOrders'>,
       MemberOrdersQuery,
@@ -77,6 +85,7 @@ export const {
   useLookUpMemberMutation,
   useGetMemberQuery,
   useListMemberTransactionsInfiniteQuery,
+  useListMemberListingsInfiniteQuery,
   useListMemberOrdersInfiniteQuery,
   useSuspendMemberMutation,
   useReinstateMemberMutation,

@@ -52,6 +52,26 @@ describe('My Razzes', () => {
     expect(await screen.findByText('$15.00 refunded to your wallet')).toBeOnTheScreen();
   });
 
+  it('shows no odds once the spots cannot win', async () => {
+    const listing = buildListing({ state: 'ended_unfilled' });
+    await renderEntries([buildEntry({ status: 'ended', listing })]);
+
+    await pressControl('Ended', 'radio');
+
+    expect(await screen.findByRole('button', { name: /Rookie card/ })).not.toHaveTextContent(
+      /odds/,
+    );
+  });
+
+  it('marks a lost draw as not picked', async () => {
+    const listing = buildListing({ state: 'drawn', winnerSpot: 58 });
+    await renderEntries([buildEntry({ status: 'ended', listing })]);
+
+    await pressControl('Ended', 'radio');
+
+    expect(await screen.findByText('Not picked')).toBeOnTheScreen();
+  });
+
   it.each([
     ['ListingDetail', 'live'],
     ['DrawResult', 'drawn'],

@@ -49,22 +49,22 @@ it('marks a tapped notification as read', async () => {
   );
 });
 
-it('shows every notification as read after Read all', async () => {
+it('shows every notification as read after Mark all as read', async () => {
   mockRoute('POST /notifications/read', () => {
     mockRoute('GET /notifications', buildPage([buildNotification({ read: true })]));
   });
   await renderNotifications([buildNotification()]);
 
-  await pressControl('Read all');
+  await pressControl('Mark all as read');
 
   expect(await screen.findByLabelText(/^Spots confirmed/)).toBeOnTheScreen();
 });
 
-it('says so when Read all fails', async () => {
+it('shows the error when Mark all as read fails', async () => {
   mockRoute('POST /notifications/read', SERVER_ERROR);
   await renderNotifications([buildNotification()]);
 
-  await pressControl('Read all');
+  await pressControl('Mark all as read');
 
   expect(await screen.findByText('Something went wrong on our side.')).toBeOnTheScreen();
 });

@@ -57,6 +57,20 @@ it('offers no cancellation until the server allows it', async () => {
   expect(screen.queryByRole('button', { name: 'Cancel and refund' })).toBeNull();
 });
 
+it("leaves the cancellation of the reviewer's own listing to another reviewer", async () => {
+  await renderFailingDraw({ sellerId: 'user-1' });
+
+  expect(screen.getByText('By another reviewer')).toBeOnTheScreen();
+});
+
+it('names the listing and the refund total before cancelling', async () => {
+  await renderFailingDraw({ canCancel: true });
+
+  await pressControl('Cancel and refund');
+
+  expect(await screen.findByText(/"Rookie card", and \$500\.00 USD goes back/)).toBeOnTheScreen();
+});
+
 it('cancels the listing with the typed reason', async () => {
   mockRoute('POST /listings/listing-1/cancel', buildListing({ state: 'cancelled' }));
   await renderFailingDraw({ canCancel: true });

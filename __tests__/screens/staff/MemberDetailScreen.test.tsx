@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildPage, buildUser } from '../../support/fixtures';
+import { buildListing, buildPage, buildUser } from '../../support/fixtures';
 import { createErrorResponse, getRequests, mockRoute } from '../../support/mockApi';
 import { buildOrder } from '../../support/orderFixtures';
 import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
@@ -15,7 +15,7 @@ async function renderMember(member = buildMember()) {
     { userId: 'seller-1' },
     { user: buildUser({ isReviewer: true }) },
   );
-  await screen.findByText('@cardvault');
+  await screen.findByText('Wallet history');
 }
 
 it("shows the member's balance", async () => {
@@ -49,6 +49,33 @@ it('opens an order that the member sold', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'OrderDetail', params: { orderId: 'order-9' } });
 });
 
+it('warns that a suspension cancels no live listing', async () => {
+  await renderMember(buildMember({ liveListingCount: 3 }));
+
+  await pressControl('Suspend member');
+
+  expect(await screen.findByText(/This doesn't cancel their 3 live listings\./)).toBeOnTheScreen();
+});
+
+it("opens the reviewer's tools for a suspended member's live listing", async () => {
+  mockRoute(`GET ${MEMBER_PATH}/listings`, buildPage([buildListing({ id: 'listing-9' })]));
+  await renderMember(buildSuspendedMember());
+
+  await pressControl('Review live listings');
+  await pressControl(/Rookie card/);
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'ReviewDetail',
+    params: { listingId: 'listing-9' },
+  });
+});
+
+it('shows no listings warning for a suspended member without live listings', async () => {
+  await renderMember({ ...buildSuspendedMember(), liveListingCount: 0 });
+
+  expect(screen.queryByText(/still live/)).toBeNull();
+});
+
 it('shows the reason once the member is suspended', async () => {
   mockRoute(`POST ${MEMBER_PATH}/suspend`, ({ body }) => {
     mockRoute(`GET ${MEMBER_PATH}`, { ...buildSuspendedMember(), suspensionReason: body.reason });
@@ -59,7 +86,7 @@ it('shows the reason once the member is suspended', async () => {
   await fillField('Reason', 'Stolen photos');
   await pressControl('Suspend');
 
-  expect(await screen.findByText('Stolen photos')).toBeOnTheScreen();
+  expect(await screen.findByText('They were told: "Stolen photos"')).toBeOnTheScreen();
 });
 
 it("shows the server's refusal of an empty reason", async () => {
@@ -93,4 +120,10 @@ it('offers no suspension when the server does not allow it', async () => {
   await renderMember(buildMember({ canSuspend: false }));
 
   expect(screen.queryByRole('button', { name: 'Suspend member' })).toBeNull();
+});
+
+it('explains a deleted account', async () => {
+  await renderMember(buildMember({ handle: null }));
+
+  expect(screen.getByText('Account deleted')).toBeOnTheScreen();
 });

@@ -27,13 +27,31 @@ const OutcomeBadge = ({ entry: { listing, status } }: { entry: Entry }): JSX.Ele
     return <Badge icon={Trophy} tone="accent" label={`Won with spot ${listing.winnerSpot}`} />;
   }
   if (listing.state === 'drawn') {
-    return <Badge label={`Spot ${listing.winnerSpot} won`} />;
+    return <Badge label="Not picked" />;
   }
   return <ListingStateBadge state={listing.state} />;
 };
 
+/** Odds are shown only while the spots can still win. */
+const EntryTotals = ({ entry }: { entry: Entry }): JSX.Element => {
+  const { listing, status, spotNumbers, paidCents } = entry;
+  const isActive = status === 'active';
+  const spotCountText = formatCount(spotNumbers.length, 'spot');
+  const paidText = formatCents(paidCents);
+  return (
+    <Column gap={0} align="flex-end" style={styles.totals}>
+      <Text variant="bodyStrong" align="right">
+        {isActive ? formatOdds(spotNumbers.length, listing.spotCount) : spotCountText}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="right">
+        {isActive ? `${spotCountText} · ${paidText}` : `${paidText} paid`}
+      </Text>
+    </Column>
+  );
+};
+
 export const EntryCard = ({ entry, onPress }: EntryCardProps): JSX.Element => {
-  const { listing, spotNumbers, paidCents, refundedCents } = entry;
+  const { listing, refundedCents } = entry;
   return (
     <Touchable onPress={onPress}>
       <Card>
@@ -51,14 +69,7 @@ export const EntryCard = ({ entry, onPress }: EntryCardProps): JSX.Element => {
         <Divider />
         <Row gap={12}>
           <EntrySpots entry={entry} />
-          <Column gap={0} align="flex-end" style={styles.odds}>
-            <Text variant="bodyStrong" align="right">
-              {formatOdds(spotNumbers.length, listing.spotCount)}
-            </Text>
-            <Text variant="caption" color="textSecondary" align="right">
-              {formatCount(spotNumbers.length, 'spot')} · {formatCents(paidCents)}
-            </Text>
-          </Column>
+          <EntryTotals entry={entry} />
         </Row>
         {refundedCents > 0 && (
           <Notice tone="success" icon={RotateCcw} message={describeRefund(entry)} />
@@ -74,5 +85,5 @@ function describeRefund({ listing, refundedCents }: Entry): string {
 }
 
 const styles = StyleSheet.create({
-  odds: { maxWidth: '55%' },
+  totals: { maxWidth: '55%' },
 });

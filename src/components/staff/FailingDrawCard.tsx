@@ -1,6 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { JSX } from 'react';
+import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { FailingDraw } from '../../types/api';
 import { formatCents } from '../../utils/money';
@@ -17,20 +18,25 @@ interface FailingDrawCardProps {
 
 const DrawTimes = ({ draw }: { draw: FailingDraw }): JSX.Element => {
   const nowMs = useServerTime(timeMs => timeMs);
-  const retryDelayMs = Date.parse(draw.nextAttemptAt) - nowMs;
-  const cancelDelayMs = Date.parse(draw.cancellableAt) - nowMs;
+  const isOwnListing = useCurrentUser().id === draw.sellerId;
+
+  const describeDelay = (isoTime: string): string => {
+    const delayMs = Date.parse(isoTime) - nowMs;
+    return delayMs > 0 ? `In ${formatDuration(delayMs)}` : 'Now';
+  };
+
   return (
     <Column gap={8}>
       <DetailRow
         label="Failing for"
         value={formatDuration(nowMs - Date.parse(draw.firstFailedAt))}
       />
-      <DetailRow
-        label="Next automatic retry"
-        value={retryDelayMs > 0 ? `In ${formatDuration(retryDelayMs)}` : 'Now'}
-      />
-      {cancelDelayMs > 0 && (
-        <DetailRow label="Can be cancelled" value={`In ${formatDuration(cancelDelayMs)}`} />
+      <DetailRow label="Next automatic retry" value={describeDelay(draw.nextAttemptAt)} />
+      {!draw.canCancel && (
+        <DetailRow
+          label="Can be cancelled"
+          value={isOwnListing ? 'By another reviewer' : describeDelay(draw.cancellableAt)}
+        />
       )}
     </Column>
   );

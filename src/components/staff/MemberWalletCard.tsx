@@ -1,18 +1,11 @@
 import type { JSX } from 'react';
 import type { Member } from '../../types/api';
 import { formatCents } from '../../utils/money';
-import { Column, Divider, HeroCard, StatisticRow, Text } from '../common';
+import { Divider, StatisticRow } from '../common';
+import { BalanceCard } from '../wallet/BalanceCard';
 
 export const MemberWalletCard = ({ wallet }: { wallet: Member['wallet'] }): JSX.Element => (
-  <HeroCard>
-    <Column gap={4} accessible>
-      <Text variant="overline" color="onHeroSecondary">
-        Balance · {wallet.currency}
-      </Text>
-      <Text variant="title1" color="onHero">
-        {formatCents(wallet.balanceCents)}
-      </Text>
-    </Column>
+  <BalanceCard label="Balance" amountCents={wallet.balanceCents} currency={wallet.currency}>
     <Divider color="heroDivider" />
     <StatisticRow
       isOnHero
@@ -21,5 +14,5 @@ export const MemberWalletCard = ({ wallet }: { wallet: Member['wallet'] }): JSX.
         { label: 'Pending earnings', value: formatCents(wallet.pendingEarningsCents) },
       ]}
     />
-  </HeroCard>
+  </BalanceCard>
 );

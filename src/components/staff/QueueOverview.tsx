@@ -8,6 +8,7 @@ import type { JSX } from 'react';
 import type { QueueCounts } from '../../types/api';
 import { formatCount, formatInteger } from '../../utils/text';
 import { Badge, HeroCard, Icon, ListGroup, ListRow, Row, Text } from '../common';
+import { SpotPattern } from '../wallet/SpotPattern';
 
 const QUEUES = [
   {
@@ -46,6 +47,7 @@ export const QueueOverview = ({ counts }: { counts: QueueCounts }): JSX.Element 
   return (
     <>
       <HeroCard gap={4} accessible>
+        <SpotPattern hasGoldSpot={false} />
         <Text variant="overline" color="accent">
           Waiting for staff
         </Text>
@@ -53,7 +55,7 @@ export const QueueOverview = ({ counts }: { counts: QueueCounts }): JSX.Element 
           {totalCount > 0 ? formatCount(totalCount, 'item') : 'All clear'}
         </Text>
         <Text color="onHeroSecondary">
-          {totalCount > 0 ? 'The oldest come first.' : 'Every queue is empty.'}
+          {totalCount > 0 ? 'Each queue starts with its oldest.' : 'Every queue is empty.'}
         </Text>
       </HeroCard>
       <ListGroup title="Queues">
@@ -64,7 +66,7 @@ export const QueueOverview = ({ counts }: { counts: QueueCounts }): JSX.Element 
             trailing={
               <Row gap={4}>
                 {counts[countName] > 0 && (
-                  <Badge tone="accent" label={formatInteger(counts[countName])} />
+                  <Badge tone="gold" label={formatInteger(counts[countName])} />
                 )}
                 <Icon icon={ChevronRight} color="textSecondary" />
               </Row>

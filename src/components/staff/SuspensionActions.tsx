@@ -4,7 +4,7 @@ import { useState, type JSX } from 'react';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useReinstateMemberMutation, useSuspendMemberMutation } from '../../services/staffApi';
 import type { Member } from '../../types/api';
-import { formatHandle } from '../../utils/text';
+import { formatCount, formatHandle } from '../../utils/text';
 import { ActionBar, Button, ReasonDialog } from '../common';
 
 const SUSPENSION_PRESETS = [
@@ -54,7 +54,7 @@ export const SuspensionActions = ({ member }: { member: Member }): JSX.Element =
         isVisible={openDialog === 'suspend'}
         icon={UserRoundX}
         title={`Suspend ${name}?`}
-        message="They won't be able to list, buy, add funds or withdraw. They'll see your reason."
+        message={describeSuspension(member)}
         confirmLabel="Suspend"
         isDestructive
         presets={SUSPENSION_PRESETS}
@@ -73,3 +73,10 @@ export const SuspensionActions = ({ member }: { member: Member }): JSX.Element =
     </>
   );
 };
+
+function describeSuspension({ liveListingCount }: Member): string {
+  const effects = "They'll see your reason, and can't list, buy, add funds or withdraw.";
+  return liveListingCount === 0
+    ? effects
+    : `${effects} This doesn't cancel their ${formatCount(liveListingCount, 'live listing')}.`;
+}

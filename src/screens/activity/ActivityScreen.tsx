@@ -30,7 +30,7 @@ export const ActivityScreen = ({ navigation, route }: TabScreenProps<'Activity'>
   );
 
   return (
-    <Screen header={header} offlineMessage="Showing saved activity. Changes are paused.">
+    <Screen header={header} offlineMessage="Updates and changes are paused.">
       {section === 'razzes' && <MyRazzesSection />}
       {section === 'orders' && <OrdersSection />}
       {section === 'listings' && <MyListingsSection />}

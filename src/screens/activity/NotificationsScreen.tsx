@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { JSX } from 'react';
-import { DayGroupedList, EmptyState, Screen, TextButton } from '../../components/common';
+import { DayGroupedList, EmptyState, IconButton, Screen } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { useSnackbar } from '../../contexts/SnackbarContext';
@@ -17,16 +18,17 @@ const MarkAllReadButton = (): JSX.Element | null => {
   const showSnackbar = useSnackbar();
   const isOffline = useIsOffline();
   const { data: summary } = useGetActivitySummaryQuery();
-  const [markAllRead, { isLoading }] = useMarkAllNotificationsReadMutation();
+  const [markAllNotificationsRead] = useMarkAllNotificationsReadMutation();
 
-  const handlePress = (): void => {
-    markAllRead()
+  const markAllRead = (): void => {
+    markAllNotificationsRead()
       .unwrap()
+      .then(() => showSnackbar('All marked as read.'))
       .catch((error: unknown) => showSnackbar(toApiError(error).message, 'error'));
   };
 
-  return summary?.unreadNotificationCount ? (
-    <TextButton label="Read all" isDisabled={isOffline || isLoading} onPress={handlePress} />
+  return summary?.unreadNotificationCount && !isOffline ? (
+    <IconButton icon={CheckCheck} label="Mark all as read" tone="primary" onPress={markAllRead} />
   ) : null;
 };
 
@@ -36,7 +38,7 @@ export const NotificationsScreen = (): JSX.Element => {
   return (
     <Screen
       header={<StackHeader title="Notifications" trailing={<MarkAllReadButton />} />}
-      offlineMessage="Showing saved notifications."
+      offlineMessage="Reconnect for the latest."
     >
       <DayGroupedList
         query={notificationsQuery}

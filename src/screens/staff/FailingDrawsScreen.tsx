@@ -1,25 +1,22 @@
-import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type JSX } from 'react';
-import { EmptyState, PagedList, ReasonDialog, Screen } from '../../components/common';
+import { EmptyState, PagedList, Screen } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
+import { CancelDrawDialog } from '../../components/staff/CancelDrawDialog';
 import { FailingDrawCard } from '../../components/staff/FailingDrawCard';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { toApiError } from '../../services/apiError';
-import { useCancelListingMutation } from '../../services/listingsApi';
 import { useListFailingDrawsInfiniteQuery, useRetryDrawMutation } from '../../services/staffApi';
-
-const REASON_PRESETS = [
-  { label: 'Service outage', reason: 'The random number service was unavailable for 24 hours.' },
-];
+import type { FailingDraw } from '../../types/api';
 
 export const FailingDrawsScreen = (): JSX.Element => {
   const showSnackbar = useSnackbar();
   const drawsQuery = useListFailingDrawsInfiniteQuery(undefined, usePollingOptions());
   const [retryDraw] = useRetryDrawMutation();
-  const [cancelListing] = useCancelListingMutation();
-  const [cancellingListingId, setCancellingListingId] = useState<string | null>(null);
+  // Kept after the dialog closes, so that its text stays while it fades out.
+  const [selectedDraw, setSelectedDraw] = useState<FailingDraw | null>(null);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   const requestRetry = (listingId: string): Promise<void> =>
     retryDraw(listingId)
@@ -27,11 +24,9 @@ export const FailingDrawsScreen = (): JSX.Element => {
       .then(() => showSnackbar('Retrying. It leaves this list once a winner is drawn.'))
       .catch((error: unknown) => showSnackbar(toApiError(error).message, 'error'));
 
-  const cancelAndRefund = async (reason: string): Promise<void> => {
-    if (cancellingListingId !== null) {
-      await cancelListing({ listingId: cancellingListingId, reason }).unwrap();
-      showSnackbar('Listing cancelled. Every buyer was refunded.');
-    }
+  const openCancelDialog = (draw: FailingDraw): void => {
+    setSelectedDraw(draw);
+    setIsDialogVisible(true);
   };
 
   return (
@@ -45,7 +40,7 @@ export const FailingDrawsScreen = (): JSX.Element => {
           <FailingDrawCard
             draw={item}
             onRetry={() => requestRetry(item.id)}
-            onCancel={() => setCancellingListingId(item.id)}
+            onCancel={() => openCancelDialog(item)}
           />
         )}
         emptyState={
@@ -56,18 +51,13 @@ export const FailingDrawsScreen = (): JSX.Element => {
           />
         }
       />
-      <ReasonDialog
-        isVisible={cancellingListingId !== null}
-        icon={Ban}
-        title="Cancel this listing?"
-        message="Every buyer is refunded and nobody wins. All members can read your reason."
-        confirmLabel="Refund every buyer"
-        cancelLabel="Keep retrying"
-        isDestructive
-        presets={REASON_PRESETS}
-        onConfirm={cancelAndRefund}
-        onClose={() => setCancellingListingId(null)}
-      />
+      {selectedDraw && (
+        <CancelDrawDialog
+          draw={selectedDraw}
+          isVisible={isDialogVisible}
+          onClose={() => setIsDialogVisible(false)}
+        />
+      )}
     </Screen>
   );
 };

@@ -1,23 +1,22 @@
 import Package from 'lucide-react-native/icons/package';
-import Pause from 'lucide-react-native/icons/pause';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Tag from 'lucide-react-native/icons/tag';
 import type { JSX } from 'react';
 import {
+  CardsSkeleton,
   ListGroup,
   ListRow,
-  Notice,
   QueryView,
   Screen,
   ScrollContent,
 } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
 import { MemberCard } from '../../components/staff/MemberCard';
+import { MemberNotices } from '../../components/staff/MemberNotices';
 import { MemberWalletCard } from '../../components/staff/MemberWalletCard';
 import { SuspensionActions } from '../../components/staff/SuspensionActions';
 import type { StackScreenProps } from '../../navigation/types';
 import { useGetMemberQuery } from '../../services/staffApi';
-import { formatDateTime } from '../../utils/time';
 
 export const MemberDetailScreen = ({
   navigation,
@@ -25,30 +24,17 @@ export const MemberDetailScreen = ({
 }: StackScreenProps<'MemberDetail'>): JSX.Element => {
   const { userId } = route.params;
   const memberQuery = useGetMemberQuery(userId);
+  const openListings = (): void => navigation.navigate('MemberListings', { userId });
   return (
     <Screen
       header={<StackHeader title="Member" />}
       offlineMessage="Reconnect to suspend or reinstate."
     >
-      <QueryView query={memberQuery}>
+      <QueryView query={memberQuery} skeleton={<CardsSkeleton heights={[166, 176, 182]} />}>
         {member => (
           <>
             <ScrollContent onRefresh={memberQuery.refetch}>
-              {member.suspensionReason !== null && (
-                <Notice
-                  tone="danger"
-                  icon={ShieldAlert}
-                  title="Suspended"
-                  message={member.suspensionReason}
-                />
-              )}
-              {member.selfExcludedUntil !== null && (
-                <Notice
-                  icon={Pause}
-                  title="Taking a break"
-                  message={`Until ${formatDateTime(member.selfExcludedUntil)}`}
-                />
-              )}
+              <MemberNotices member={member} onOpenListings={openListings} />
               <MemberCard member={member} />
               <MemberWalletCard wallet={member.wallet} />
               <ListGroup>
@@ -62,6 +48,7 @@ export const MemberDetailScreen = ({
                   title="Orders"
                   onPress={() => navigation.navigate('MemberOrders', { userId })}
                 />
+                <ListRow icon={Tag} title="Live listings" onPress={openListings} />
               </ListGroup>
             </ScrollContent>
             {(member.canSuspend || member.canReinstate) && <SuspensionActions member={member} />}

@@ -11,15 +11,15 @@ import {
 } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
 import { QueueOverview } from '../../components/staff/QueueOverview';
-import { useGetQueueCountsQuery } from '../../services/staffApi';
 import type { StackScreenProps } from '../../navigation/types';
+import { useGetQueueCountsQuery } from '../../services/staffApi';
 
 export const StaffHomeScreen = ({ navigation }: StackScreenProps<'StaffHome'>): JSX.Element => {
   const countsQuery = useGetQueueCountsQuery();
   return (
     <Screen
       header={<StackHeader title="Staff tools" />}
-      offlineMessage="These counts may be out of date."
+      offlineMessage="Reconnect for the latest counts."
     >
       <QueryView query={countsQuery} skeleton={<CardsSkeleton heights={[120, 260, 130]} />}>
         {counts => (

@@ -4,6 +4,7 @@ export type StaffParamList = {
   MemberLookup: undefined;
   MemberDetail: { userId: string };
   MemberTransactions: { userId: string };
+  MemberListings: { userId: string };
   MemberOrders: { userId: string };
   AuditLog: undefined;
 };

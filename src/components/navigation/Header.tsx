@@ -60,12 +60,13 @@ export const StackHeader = ({
   onClose,
   children,
 }: StackHeaderProps): JSX.Element => {
+  const styles = useStyles();
   const navigation = useNavigation();
-  // Equal sides centre the title. A wider trailing control truncates it.
-  const sideStyle = { minWidth: trailing ? TEXT_BUTTON_WIDTH : ICON_BUTTON_WIDTH };
+  // Equal sides centre the title.
+  const sideWidth = trailing ? TEXT_BUTTON_WIDTH : ICON_BUTTON_WIDTH;
   const titleRow = (
     <>
-      <Row style={sideStyle}>
+      <Row style={[styles.leading, { width: sideWidth }]}>
         {onClose ? (
           <IconButton icon={X} label="Close" onPress={onClose} />
         ) : (
@@ -75,7 +76,7 @@ export const StackHeader = ({
       <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {title}
       </Text>
-      <Row justify="flex-end" style={sideStyle}>
+      <Row justify="flex-end" style={{ minWidth: sideWidth }}>
         {trailing}
       </Row>
     </>
@@ -93,4 +94,6 @@ const useStyles = createStylesHook(colors => ({
   },
   titleRow: { minHeight: 48 },
   content: { paddingBottom: 8 },
+  // Shrinks before the title does, so that a long title moves off centre before it is truncated.
+  leading: { minWidth: ICON_BUTTON_WIDTH, flexShrink: 10_000 },
 }));

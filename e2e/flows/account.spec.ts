@@ -87,7 +87,7 @@ test('a member changes their password', async ({ page, marketplace, launchAs }) 
   await getField(page, 'New password').fill(NEW_PASSWORD);
   await getControl(page, 'Save password').click();
 
-  await expect(getText(page, 'Your password has been changed.')).toBeVisible();
+  await expect(getText(page, 'Password changed')).toBeVisible();
   await expect(signIn(marketplace, member.user.email, NEW_PASSWORD)).resolves.toHaveProperty(
     'token',
   );

@@ -1,3 +1,4 @@
+import { buildSpendingLimits } from '../../__tests__/support/accountFixtures';
 import { buildPage, buildUser, buildWallet } from '../../__tests__/support/fixtures';
 import {
   buildPayout,
@@ -117,6 +118,18 @@ export const screens: ScreenDefinition[] = [
     prepare: page => getControl(page, '$50', 'radio').click(),
     states: {
       shortfall: { params: { shortfallCents: 450 }, prepare: undefined },
+      'with-limit': {
+        responses: {
+          'GET /me/spending-limits': buildSpendingLimits({
+            limitCents: 25_000,
+            remainingCents: 10_000,
+          }),
+        },
+      },
+      'on-break': {
+        user: buildUser({ selfExcludedUntil: '2027-01-17T17:00:00.000Z' }),
+        prepare: undefined,
+      },
       'over-limit': {
         params: { shortfallCents: 200_000 },
         responses: {
@@ -155,6 +168,7 @@ export const screens: ScreenDefinition[] = [
     states: {
       empty: { responses: { 'GET /wallet': buildWallet({ pendingEarningsCents: 26_100 }) } },
       negative: { responses: { 'GET /wallet': negativeWallet } },
+      suspended: { user: buildUser({ suspensionReason: 'Counterfeit items' }) },
       'no-method': { responses: { 'GET /wallet': { ...wallet, payoutEmail: null } } },
       extremes: { responses: { 'GET /wallet': largeWallet } },
       'field-error': { prepare: page => getControl(page, 'Withdraw funds').click() },

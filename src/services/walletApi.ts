@@ -31,6 +31,7 @@ export const walletApi = api.injectEndpoints({
         data: input,
         idempotencyKey,
       }),
+      invalidatesTags: ['Wallet'],
     }),
     getTopup: build.query<Topup, string>({
       query: topupId => ({ url: `/wallet/topups/${topupId}` }),
@@ -54,8 +55,7 @@ export const walletApi = api.injectEndpoints({
         data: input,
         idempotencyKey,
       }),
-      // After a lost response the form must stay, so that a retry can show the true outcome.
-      invalidatesTags: (_payout, error) => (error?.status === null ? [] : ['Wallet']),
+      invalidatesTags: ['Wallet'],
     }),
   }),
 });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 
 export interface HelpSection {
   heading: string;
+  icon: LucideIcon;
   text?: string;
   /** A bulleted list, shown after `text`. */
   points?: string[];

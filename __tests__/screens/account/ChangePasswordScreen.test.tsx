@@ -13,7 +13,7 @@ it('sends both passwords', async () => {
   mockRoute('PUT /me/password');
 
   await submitPasswords();
-  await screen.findByText('Your password has been changed.');
+  await screen.findByText('Password changed');
 
   expect(getRequests('PUT /me/password')[0].body).toEqual({
     password: 'old-password',

@@ -17,6 +17,7 @@ async function confirmDeletion() {
 it.each([
   [{ liveListingCount: 2 }, 'Cancels 2 live listings'],
   [{ balanceCents: 12_000 }, 'Your $120.00 goes by PayPal to sam@example.com after a staff check.'],
+  [{ balanceCents: 0 }, 'Your balance is $0.00, so there is nothing to pay out.'],
   [{ blocksSignup: true }, 'Keeps your restriction'],
 ])('for %j says first: %s', async (overrides, expectedText) => {
   await renderPreview(overrides);
@@ -56,4 +57,14 @@ it('shows the reason for a refusal', async () => {
   await confirmDeletion();
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+it('repeats where the balance goes in the confirmation', async () => {
+  await renderPreview({ balanceCents: 12_000 });
+
+  await pressControl('Delete my account');
+
+  expect(
+    await screen.findByText(/^Your \$120\.00 goes by PayPal.+can't be restored/),
+  ).toBeOnTheScreen();
 });

@@ -1,12 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../support/fixtures';
 import { createErrorResponse, mockRoute } from '../../support/mockApi';
-import { fillField, pressControl, renderTab } from '../../support/renderApp';
+import { fillField, getCurrentRoute, pressControl, renderTab } from '../../support/renderApp';
 
-async function submitHandle(handle: string) {
+async function typeHandle(handle: string) {
   await renderTab('Profile');
   await pressControl('Edit handle');
   await fillField('Handle', handle);
+}
+
+async function submitHandle(handle: string) {
+  await typeHandle(handle);
   await pressControl('Save handle');
 }
 
@@ -16,6 +20,7 @@ it.each(['cardvault', ' @cardvault '])(
     mockRoute('PATCH /me', ({ body }) => buildUser(body));
 
     await submitHandle(text);
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Profile'));
 
     expect(await screen.findByText('@cardvault')).toBeOnTheScreen();
   },
@@ -29,4 +34,12 @@ it('keeps a taken handle beside its message', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(message);
   expect(screen.getByLabelText('Handle')).toHaveDisplayValue('cardvault');
+});
+
+it('asks before discarding a typed handle', async () => {
+  await typeHandle('cardvault');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -42,7 +42,7 @@ it('repeats the address when the phone has no mail app', async () => {
 it('loads the support address on a retry', async () => {
   mockRoute('GET /support', SERVER_ERROR);
   await renderApp('Help');
-  await screen.findByText("Our address didn't load.");
+  await screen.findByText("Our email address didn't load.");
 
   mockSupportAddress();
   await pressControl('Try again');

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../support/fixtures';
 import {
   createErrorResponse,
@@ -58,6 +58,15 @@ describe('Code entry', () => {
     await fillField('6-digit code', '000000');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(message);
+  });
+
+  it('starts a new code when a digit follows a refused one', async () => {
+    await fillField('6-digit code', '000000');
+    await screen.findByRole('alert');
+
+    await userEvent.type(screen.getByLabelText('6-digit code'), '4');
+
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('4');
   });
 
   it('spends no attempt on an incomplete code', async () => {

@@ -1,11 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildSpendingLimits } from '../../support/accountFixtures';
+import { buildUser, buildWallet } from '../../support/fixtures';
 import {
   createErrorResponse,
   getRequests,
   mockRoute,
   NETWORK_FAILURE,
 } from '../../support/mockApi';
-import { fillField, pressControl, renderApp } from '../../support/renderApp';
+import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
 import { buildTopup } from '../../support/walletFixtures';
 
 beforeEach(() => {
@@ -90,6 +92,47 @@ it('reuses the idempotency key after a lost response', async () => {
     ({ headers }) => headers['idempotency-key'],
   );
   expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
+});
+
+it('says what is left of the top-up limit', async () => {
+  mockRoute(
+    'GET /me/spending-limits',
+    buildSpendingLimits({ limitCents: 25_000, remainingCents: 2_000 }),
+  );
+
+  await renderApp('AddFunds');
+
+  expect(await screen.findByText(/\$20\.00 left of your 30-day limit/)).toBeOnTheScreen();
+});
+
+it.each([
+  ["You're taking a break", { selfExcludedUntil: '2099-01-01T00:00:00.000Z' }],
+  ['Your account is suspended', { suspensionReason: 'Counterfeit items' }],
+])('disables the top-up and says "%s"', async (expectedTitle, restriction) => {
+  await renderApp('AddFunds', undefined, { user: buildUser(restriction) });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add funds' })).toBeDisabled();
+});
+
+it('opens no payment when the member went back during the request', async () => {
+  let sendResponse;
+  const response = new Promise(resolve => {
+    sendResponse = resolve;
+  });
+  mockRoute('POST /wallet/topups', () => response);
+  await renderApp('AddFunds', { shortfallCents: 1_000 }, { previousRoutes: [{ name: 'Wallet' }] });
+  await pressControl('Add $10.00');
+  mockRoute('GET /wallet', buildWallet({ balanceCents: 2_000 }));
+  await pressControl('Back');
+  await screen.findByText('$20.00');
+  mockRoute('GET /wallet', buildWallet({ balanceCents: 12_000 }));
+
+  sendResponse(buildTopup());
+
+  // The response makes the wallet reload, so its balance marks the end of the request.
+  await screen.findByText('$120.00');
+  expect(getCurrentRoute().name).toBe('Wallet');
 });
 
 it('disables the top-up while offline and says why', async () => {

@@ -17,7 +17,7 @@ it('shows the current destination', async () => {
 
   await renderApp('PayoutMethod');
 
-  expect(await screen.findByText('old@example.com')).toBeOnTheScreen();
+  expect(await screen.findByText('Your withdrawals now go to old@example.com.')).toBeOnTheScreen();
 });
 
 it('saves the email with the password', async () => {

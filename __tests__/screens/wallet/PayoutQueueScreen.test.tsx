@@ -52,3 +52,11 @@ it('disables a blocked release and gives the reason', async () => {
   expect(await screen.findByText('This member is suspended.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Release' })).toBeDisabled();
 });
+
+it('says that a closing payout belongs to a deleted account', async () => {
+  await renderQueue({ kind: 'closing' });
+
+  await pressControl('Release');
+
+  expect(await screen.findByText(/balance of a deleted account/)).toBeOnTheScreen();
+});

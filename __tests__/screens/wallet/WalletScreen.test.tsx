@@ -13,7 +13,7 @@ function renderWallet(transactions = [], wallet = buildWallet()) {
 it('shows the balance and both kinds of earnings', async () => {
   await renderWallet([], buildWallet({ withdrawableCents: 4_350, pendingEarningsCents: 26_100 }));
 
-  expect(await screen.findByText('$120.00')).toBeTruthy();
+  expect(await screen.findByText('$120.00')).toBeOnTheScreen();
   expect(screen.getByText('$43.50')).toBeOnTheScreen();
   expect(screen.getByText('$261.00')).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ it('says when there are no transactions', async () => {
 it('explains a negative balance', async () => {
   await renderWallet([], buildWallet({ balanceCents: -3_500 }));
 
-  expect(await screen.findByText('Your balance is below zero')).toBeTruthy();
+  expect(await screen.findByText('Your balance is below zero')).toBeOnTheScreen();
 });
 
 it('gives each day one heading', async () => {
@@ -70,11 +70,10 @@ it('strikes out a declined payment and gives the reason', async () => {
   expect(screen.getByText('$50.00')).toHaveStyle({ textDecorationLine: 'line-through' });
 });
 
-it('shortens a long listing title', async () => {
-  const listingTitle = '1986 Championship Game-Worn Home Jersey';
-  await renderWallet([buildTransaction({ type: 'refund', listingTitle })]);
+it('names the listing of a refund', async () => {
+  await renderWallet([buildTransaction({ type: 'refund', listingTitle: 'Home Jersey' })]);
 
-  expect(await screen.findByText('1986 Championship Game-Worn Home Je…')).toBeOnTheScreen();
+  expect(await screen.findByText('Home Jersey')).toBeOnTheScreen();
 });
 
 it('updates a pending withdrawal by itself', async () => {

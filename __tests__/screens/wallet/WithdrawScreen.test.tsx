@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildWallet } from '../../support/fixtures';
 import { getRequests, mockRoute, NETWORK_FAILURE } from '../../support/mockApi';
 import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
@@ -34,20 +34,30 @@ it('limits the maximum to one payout', async () => {
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('10000.00');
 });
 
-it('shows the true outcome when a lost response is retried', async () => {
-  mockRoute('POST /wallet/payouts', NETWORK_FAILURE);
-  await renderWithdraw();
-  await fillField('Amount', '43.50');
-  mockRoute('GET /wallet', buildWallet({ withdrawableCents: 0 }));
-  await pressControl('Withdraw $43.50');
-  await screen.findByText(/couldn't reach Spotlot/);
-  mockRoute('POST /wallet/payouts', buildPayout());
+describe('after a lost response', () => {
+  beforeEach(async () => {
+    mockRoute('POST /wallet/payouts', NETWORK_FAILURE);
+    await renderWithdraw();
+    await fillField('Amount', '43.50');
+    mockRoute('GET /wallet', buildWallet({ withdrawableCents: 0, payoutEmail: 'sam@example.com' }));
+    await pressControl('Withdraw $43.50');
+    await screen.findByText('$0.00');
+    mockRoute('POST /wallet/payouts', buildPayout());
+  });
 
-  await pressControl('Withdraw $43.50');
+  it('says that the withdrawal may have gone through', () => {
+    expect(screen.getByText('It may have gone through')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Withdrawal in review')).toBeOnTheScreen();
-  const keys = getRequests('POST /wallet/payouts').map(({ headers }) => headers['idempotency-key']);
-  expect(keys).toEqual([expect.any(String), keys[0]]);
+  it('shows the true outcome on a retry with the same idempotency key', async () => {
+    await pressControl('Withdraw $43.50');
+
+    await screen.findByText('Withdrawal in review');
+    const keys = getRequests('POST /wallet/payouts').map(
+      ({ headers }) => headers['idempotency-key'],
+    );
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
 });
 
 it('asks for a payout method first', async () => {
@@ -71,3 +81,17 @@ it('explains that a negative balance pauses withdrawals', async () => {
 
   expect(await screen.findByText('Withdrawals are paused')).toBeOnTheScreen();
 });
+
+it.each([
+  ['Sell an item', 'CreateListing', 0],
+  ['View orders', 'Activity', 26_100],
+])(
+  'leads from "%s" to %s when nothing is withdrawable',
+  async (label, expectedRouteName, pendingEarningsCents) => {
+    await renderWithdraw({ withdrawableCents: 0, pendingEarningsCents });
+
+    await pressControl(label);
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe(expectedRouteName));
+  },
+);

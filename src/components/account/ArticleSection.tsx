@@ -1,12 +1,11 @@
 import type { JSX } from 'react';
 import type { HelpSection } from '../../types/help';
 import { Card, Row, Text } from '../common';
+import { CardHeading } from './CardHeading';
 
-export const ArticleSection = ({ heading, text, points }: HelpSection): JSX.Element => (
+export const ArticleSection = ({ heading, icon, text, points }: HelpSection): JSX.Element => (
   <Card gap={8}>
-    <Text role="heading" variant="headline">
-      {heading}
-    </Text>
+    <CardHeading icon={icon} title={heading} />
     {text !== undefined && <Text color="textSecondary">{text}</Text>}
     {points?.map(point => (
       <Row key={point} align="flex-start">

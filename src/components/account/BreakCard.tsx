@@ -5,12 +5,14 @@ import { useStartSelfExclusionMutation } from '../../services/accountApi';
 import type { SelfExclusionInput } from '../../types/api';
 import { formatCount } from '../../utils/text';
 import { formatDateTime } from '../../utils/time';
-import { Button, Card, Chip, ConfirmDialog, Row, Text } from '../common';
+import { Button, Card, ConfirmDialog, Text } from '../common';
+import { PresetChips } from '../wallet/PresetChips';
 import { CardHeading } from './CardHeading';
 
 type DurationDays = SelfExclusionInput['durationDays'];
 
-const DURATION_OPTIONS: DurationDays[] = [1, 7, 30, 180];
+const DURATIONS: DurationDays[] = [1, 7, 30, 180];
+const DURATION_OPTIONS = DURATIONS.map(value => ({ value, label: formatCount(value, 'day') }));
 
 export const BreakCard = ({ isOnBreak }: { isOnBreak: boolean }): JSX.Element => {
   const showSnackbar = useSnackbar();
@@ -34,19 +36,14 @@ export const BreakCard = ({ isOnBreak }: { isOnBreak: boolean }): JSX.Element =>
         subtitle="Pause buying and adding funds"
       />
       <Text color="textSecondary">
-        Watchlist alerts stop too. Spots you own stay in, and refunds, orders and withdrawals carry
-        on.
+        Watchlist alerts stop too. You keep your spots. Refunds, orders and withdrawals carry on.
       </Text>
-      <Row role="radiogroup" aria-label="Length of the break" isWrapping>
-        {DURATION_OPTIONS.map(dayCount => (
-          <Chip
-            key={dayCount}
-            label={formatCount(dayCount, 'day')}
-            isSelected={dayCount === durationDays}
-            onPress={() => setDurationDays(dayCount)}
-          />
-        ))}
-      </Row>
+      <PresetChips
+        label="Length of the break"
+        options={DURATION_OPTIONS}
+        value={durationDays}
+        onChange={setDurationDays}
+      />
       <Button
         label={isOnBreak ? 'Extend my break' : 'Start a break'}
         variant="outlined"

@@ -1,13 +1,13 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { JSX } from 'react';
-import { useServerTime } from '../../hooks/useServerTime';
+import { useIsSelfExcluded } from '../../hooks/useIsSelfExcluded';
 import { formatDateTime } from '../../utils/time';
 import { Notice } from '../common';
 
-/** Renders nothing once `endsAt` has passed. */
-export const BreakNotice = ({ endsAt }: { endsAt: string }): JSX.Element | null => {
-  const hasEnded = useServerTime(nowMs => nowMs >= Date.parse(endsAt));
-  return hasEnded ? null : (
+/** Renders nothing when `endsAt` is null or has passed. */
+export const BreakNotice = ({ endsAt }: { endsAt: string | null }): JSX.Element | null => {
+  const isSelfExcluded = useIsSelfExcluded(endsAt);
+  return endsAt === null || !isSelfExcluded ? null : (
     <Notice
       tone="accent"
       icon={CirclePause}

@@ -5,7 +5,7 @@ import { Column, IconCircle, Row, Text } from '../common';
 interface CardHeadingProps {
   icon: LucideIcon;
   title: string;
-  subtitle: string;
+  subtitle?: string;
 }
 
 export const CardHeading = ({ icon, title, subtitle }: CardHeadingProps): JSX.Element => (
@@ -15,9 +15,11 @@ export const CardHeading = ({ icon, title, subtitle }: CardHeadingProps): JSX.El
       <Text role="heading" variant="headline">
         {title}
       </Text>
-      <Text variant="caption" color="textSecondary">
-        {subtitle}
-      </Text>
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
+        </Text>
+      )}
     </Column>
   </Row>
 );

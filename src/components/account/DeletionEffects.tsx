@@ -47,8 +47,8 @@ export const DeletionEffects = ({ preview }: { preview: DeletionPreview }): JSX.
   </ListGroup>
 );
 
-function describeClosingBalance({ balanceCents, payoutEmail }: DeletionPreview): string {
+export function describeClosingBalance({ balanceCents, payoutEmail }: DeletionPreview): string {
   return balanceCents > 0
     ? `Your ${formatCents(balanceCents)} goes by PayPal to ${payoutEmail} after a staff check.`
-    : `Your balance is ${formatCents(balanceCents)}. Anything owed to you later goes by PayPal to ${payoutEmail}.`;
+    : `Your balance is ${formatCents(balanceCents)}, so there is nothing to pay out.`;
 }

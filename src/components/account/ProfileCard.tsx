@@ -5,11 +5,14 @@ import { createStylesHook } from '../../hooks/useColors';
 import type { User } from '../../types/api';
 import { formatHandle } from '../../utils/text';
 import { Avatar, Column, Divider, HeroCard, Row, StatisticRow, Text } from '../common';
+import { SpotPattern } from '../wallet/SpotPattern';
 
 export const ProfileCard = ({ user }: { user: User }): JSX.Element => {
   const styles = useStyles();
+  const rating = user.ratingCount === 0 ? 'None yet' : `${user.ratingAvg.toFixed(1)} of 5`;
   return (
     <HeroCard gap={16}>
+      <SpotPattern hasGoldSpot={false} />
       <Row gap={12}>
         <Column style={styles.avatarRing}>
           <Avatar handle={user.handle} isLarge />
@@ -27,9 +30,8 @@ export const ProfileCard = ({ user }: { user: User }): JSX.Element => {
       <StatisticRow
         isOnHero
         statistics={[
-          { label: 'Rating', value: user.ratingCount === 0 ? 'New' : user.ratingAvg.toFixed(1) },
-          { label: 'Currency', value: user.currency },
-          { label: 'Joined', value: dayjs(user.createdAt).format('MMM YYYY') },
+          { label: 'Seller rating', value: rating },
+          { label: 'Member since', value: dayjs(user.createdAt).format('MMM YYYY') },
         ]}
       />
     </HeroCard>

@@ -31,7 +31,7 @@ const SupportAddress = (): JSX.Element => {
     return (
       <>
         <Text color="textSecondary" align="center">
-          {"Our address didn't load."}
+          {"Our email address didn't load."}
         </Text>
         <Button label="Try again" icon={RefreshCw} variant="outlined" isSmall onPress={refetch} />
       </>

@@ -34,9 +34,7 @@ export const TopupLimitCard = ({ limits, onEdit }: TopupLimitCardProps): JSX.Ele
         icon={Gauge}
         title="Top-up limit"
         subtitle={
-          hasLimit
-            ? `${formatCents(limitCents)} in any 30 days`
-            : 'Cap what you can add in any 30 days'
+          hasLimit ? `${formatCents(limitCents)} in any 30 days` : 'Cap what you add in 30 days'
         }
       />
       {pendingLimit && (

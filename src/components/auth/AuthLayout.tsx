@@ -1,10 +1,18 @@
 import { useEffect, useRef, type JSX, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, radii } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { ActionBar, Column, HeroSurface, OfflineBanner, Screen, Text } from '../common';
+import {
+  ActionBar,
+  Column,
+  FormScrollView,
+  HeroSurface,
+  OfflineBanner,
+  Screen,
+  Text,
+} from '../common';
 import { AUTH_HERO_HEIGHT, AuthHero, CompactAuthHero } from './AuthHero';
 
 /** On a shorter screen the pictures would push fields out of view. */
@@ -46,10 +54,9 @@ export const AuthLayout = ({
     <Screen hasDarkTop>
       {/* The gradient does not scroll, so the status bar always has a dark ground. */}
       <HeroSurface style={[styles.backdrop, { height: backdropHeight }]} />
-      <ScrollView
+      <FormScrollView
         ref={scrollViewRef}
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         style={[styles.scrollView, { marginTop: insets.top }]}
         contentContainerStyle={styles.content}
       >
@@ -61,8 +68,8 @@ export const AuthLayout = ({
           <OfflineBanner message={offlineMessage} />
           {children}
         </Column>
-      </ScrollView>
-      <ActionBar style={!isCompact && !isKeyboardVisible && styles.borderlessBar}>
+      </FormScrollView>
+      <ActionBar>
         {mainAction}
         {!isKeyboardVisible && alternativeAction}
       </ActionBar>
@@ -76,12 +83,11 @@ const useStyles = createStylesHook(colors => ({
   content: { flexGrow: 1 },
   sheet: {
     flexGrow: 1,
-    paddingTop: 22,
+    paddingTop: 20,
     paddingHorizontal: GUTTER,
     paddingBottom: 8,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  borderlessBar: { paddingTop: 8, borderTopWidth: 0, boxShadow: 'none' },
 }));

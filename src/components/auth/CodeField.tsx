@@ -24,7 +24,11 @@ export const CodeField = ({ control, onComplete }: CodeFieldProps): JSX.Element 
   });
 
   const changeCode = (text: string): void => {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = text.replace(/\D/g, '');
+    // The caret is hidden, so digits added to a complete code start a new one.
+    const startIndex =
+      field.value.length === CODE_LENGTH && digits.length > CODE_LENGTH ? CODE_LENGTH : 0;
+    const code = digits.slice(startIndex, startIndex + CODE_LENGTH);
     if (code === field.value) {
       return;
     }

@@ -10,7 +10,7 @@ export const NewPasswordField = <Values extends FieldValues>(
 ): JSX.Element => (
   <FormPasswordField
     autoComplete="new-password"
-    placeholder="At least 8 characters"
+    placeholder="8+ characters"
     rules={{ required: 'Choose a password.' }}
     {...props}
   />

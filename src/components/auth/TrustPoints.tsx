@@ -19,7 +19,7 @@ export const TrustPoints = (): JSX.Element => {
       {POINTS.map(({ icon, label }) => (
         <Column key={label} gap={6} align="center" isFlexible>
           <Icon icon={icon} size={22} color="primary" />
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
         </Column>

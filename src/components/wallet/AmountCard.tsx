@@ -1,32 +1,48 @@
 import type { JSX } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { typography } from '../../config/theme';
-import type { Currency } from '../../types/api';
-import { formatCentsForInput, parseCents } from '../../utils/money';
-import { Card, Chip, Column, FormAmountField, Row, Text } from '../common';
+import { useCurrentUser } from '../../contexts/CurrentUserContext';
+import type { Option } from '../../types/option';
+import { formatCentsForInput, parseCents, validateAmount } from '../../utils/money';
+import { Card, Text, TextField } from '../common';
+import { PresetChips } from './PresetChips';
 
-export type AmountForm = UseFormReturn<{ amount: string }>;
-
-interface AmountCardProps {
-  form: AmountForm;
-  currency: Currency;
+interface AmountCardProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: Path<Values>;
+  label: string;
   hint: string;
-  presets: { label: string; amountCents: number }[];
+  /** Their values are in cents. */
+  presets: Option<number>[];
 }
 
-export const AmountCard = ({ form, currency, hint, presets }: AmountCardProps): JSX.Element => {
-  const typedCents = parseCents(useWatch({ control: form.control, name: 'amount' }));
-  const selectAmount = (amountCents: number): void =>
-    form.setValue('amount', formatCentsForInput(amountCents), { shouldValidate: true });
+export const AmountCard = <Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  presets,
+}: AmountCardProps<Values>): JSX.Element => {
+  const { currency } = useCurrentUser();
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: validateAmount },
+  });
 
   return (
     <Card>
-      <FormAmountField
-        control={form.control}
-        name="amount"
-        label="Amount"
+      <TextField
+        ref={field.ref}
+        label={label}
         hint={hint}
+        value={field.value}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        placeholder="0.00"
+        keyboardType="decimal-pad"
+        returnKeyType="done"
         maxFontSizeMultiplier={1.3}
         style={styles.input}
         leading={
@@ -40,20 +56,19 @@ export const AmountCard = ({ form, currency, hint, presets }: AmountCardProps): 
           </Text>
         }
       />
-      <Row role="radiogroup" aria-label="Suggested amounts" isWrapping>
-        {presets.map(({ label, amountCents }) => (
-          <Column key={label} style={styles.preset}>
-            <Chip
-              label={label}
-              isSelected={amountCents === typedCents}
-              onPress={() => selectAmount(amountCents)}
-            />
-          </Column>
-        ))}
-      </Row>
+      <PresetChips
+        label="Suggested amounts"
+        options={presets}
+        value={parseCents(field.value)}
+        onChange={amountCents => field.onChange(formatCentsForInput(amountCents))}
+      />
     </Card>
   );
 };
+
+export function createDollarPreset(dollars: number): Option<number> {
+  return { label: `$${dollars}`, value: dollars * 100 };
+}
 
 const styles = StyleSheet.create({
   input: {
@@ -61,6 +76,4 @@ const styles = StyleSheet.create({
     fontFamily: typography.title1.fontFamily,
     fontSize: typography.title1.fontSize,
   },
-  // The padding keeps the chip's hit area inside its parent.
-  preset: { flexGrow: 1, marginVertical: -6, paddingVertical: 6 },
 });

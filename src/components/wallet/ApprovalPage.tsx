@@ -3,7 +3,7 @@ import type { JSX } from 'react';
 import { Linking } from 'react-native';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { ActionBar, BrowserView, Button } from '../common';
+import { ActionBar, BrowserView, Button, Text } from '../common';
 
 /** The provider's payment page. */
 export const ApprovalPage = ({ url }: { url: string }): JSX.Element => {
@@ -20,6 +20,9 @@ export const ApprovalPage = ({ url }: { url: string }): JSX.Element => {
       />
       {!isKeyboardVisible && (
         <ActionBar>
+          <Text variant="caption" color="textSecondary" align="center">
+            Spotlot never sees your card number.
+          </Text>
           <Button
             label="Open in browser"
             trailingIcon={ExternalLink}

@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import AtSign from 'lucide-react-native/icons/at-sign';
+import Landmark from 'lucide-react-native/icons/landmark';
 import type { JSX } from 'react';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { QueuedPayout } from '../../types/api';
@@ -47,7 +47,7 @@ export const QueuedPayoutCard = ({
           onPress={member.handle === null ? undefined : onOpenMember}
         />
         <Divider />
-        <ListRow icon={AtSign} title={payout.email ?? 'No destination'} subtitle="PayPal email" />
+        <ListRow icon={Landmark} title="PayPal" subtitle={payout.email ?? 'No destination'} />
       </Column>
       {blockedReason !== null && <Notice tone="accent" message={blockedReason} />}
       {payout.canReject && (

@@ -7,7 +7,7 @@ const COLUMN_COUNT = 4;
 const CELL_COUNT = 12;
 const GOLD_CELL_INDEX = 6;
 
-/** The grid of spots in the corner of the balance card. */
+/** The grid of spots in the corner of a hero card. */
 export const SpotPattern = ({ hasGoldSpot }: { hasGoldSpot: boolean }): JSX.Element => {
   const colors = useColors();
   return (

@@ -22,7 +22,7 @@ export const WalletSummary = ({
 }: WalletSummaryProps): JSX.Element => (
   <Column>
     <BalanceCard label="Balance" amountCents={wallet.balanceCents} currency={wallet.currency}>
-      <Row gap={8} align="stretch">
+      <Row isWrapping>
         <Button
           label="Add funds"
           icon={Plus}
@@ -66,7 +66,7 @@ export const WalletSummary = ({
 );
 
 const styles = StyleSheet.create({
-  action: { flex: 1, paddingHorizontal: 8 },
+  action: { flexGrow: 1, paddingHorizontal: 8 },
   earnings: { paddingVertical: 12 },
   heading: { marginTop: 4 },
 });

@@ -1,13 +1,13 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import AtSign from 'lucide-react-native/icons/at-sign';
+import Landmark from 'lucide-react-native/icons/landmark';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
+import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
-import { useWithdrawEarningsMutation } from '../../services/walletApi';
-import type { Wallet, WalletTransaction } from '../../types/api';
+import type { PayoutInput, Wallet } from '../../types/api';
 import { formatCents, parseCents } from '../../utils/money';
-import { ActionBar, Button, ListGroup, ListRow, ScrollContent } from '../common';
+import { SuspensionNotice } from '../account/SuspensionNotice';
+import { ActionBar, Button, ListGroup, ListRow, Notice, ScrollContent } from '../common';
 import { AmountActionBar } from './AmountActionBar';
 import { AmountCard } from './AmountCard';
 import { BalanceCard } from './BalanceCard';
@@ -17,43 +17,52 @@ const MAX_PAYOUT_CENTS = 1_000_000;
 
 interface WithdrawalFormProps {
   wallet: Wallet;
+  /** The last request got no response. */
+  isOutcomeUnknown: boolean;
   onEditMethod: () => void;
-  onRequested: (payout: WalletTransaction) => void;
+  onSubmit: (input: PayoutInput) => Promise<void>;
 }
 
 export const WithdrawalForm = ({
   wallet,
+  isOutcomeUnknown,
   onEditMethod,
-  onRequested,
+  onSubmit,
 }: WithdrawalFormProps): JSX.Element => {
   const { withdrawableCents, currency, payoutEmail } = wallet;
   const maxCents = Math.min(withdrawableCents, MAX_PAYOUT_CENTS);
-  const [withdrawEarnings] = useWithdrawEarningsMutation();
-  const { getKey } = useIdempotencyKey();
+  const { suspensionReason } = useCurrentUser();
   const form = useForm({ defaultValues: { amount: '' } });
-
-  const submitForm = useFormSubmit(form, async ({ amount }) => {
-    const input = { amount: parseCents(amount) ?? 0 };
-    onRequested(await withdrawEarnings({ input, idempotencyKey: getKey(input) }).unwrap());
-  });
+  const submitForm = useFormSubmit(form, ({ amount }) =>
+    onSubmit({ amount: parseCents(amount) ?? 0 }),
+  );
 
   return (
     <>
       <ScrollContent>
+        <SuspensionNotice reason={suspensionReason} />
+        {isOutcomeUnknown && (
+          <Notice
+            tone="accent"
+            title="It may have gone through"
+            message="Try the same amount again to find out. It won't be sent twice."
+          />
+        )}
         <BalanceCard
           label="Ready to withdraw"
           amountCents={withdrawableCents}
           currency={currency}
         />
         <AmountCard
-          form={form}
-          currency={currency}
-          presets={[{ label: `Maximum ${formatCents(maxCents)}`, amountCents: maxCents }]}
+          control={form.control}
+          name="amount"
+          label="Amount"
+          presets={[{ label: `Maximum ${formatCents(maxCents)}`, value: maxCents }]}
           hint={`From ${formatCents(MIN_PAYOUT_CENTS)} to ${formatCents(MAX_PAYOUT_CENTS)} at a time.`}
         />
         <ListGroup title="Send to">
           <ListRow
-            icon={AtSign}
+            icon={Landmark}
             title="PayPal"
             subtitle={payoutEmail ?? 'No PayPal email yet'}
             onPress={onEditMethod}
@@ -65,7 +74,13 @@ export const WithdrawalForm = ({
           <Button label="Add your PayPal email" onPress={onEditMethod} />
         </ActionBar>
       ) : (
-        <AmountActionBar form={form} verb="Withdraw" icon={ArrowUpRight} onSubmit={submitForm} />
+        <AmountActionBar
+          control={form.control}
+          verb="Withdraw"
+          icon={ArrowUpRight}
+          isDisabled={suspensionReason !== null}
+          onSubmit={submitForm}
+        />
       )}
     </>
   );

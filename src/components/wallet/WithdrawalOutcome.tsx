@@ -55,6 +55,6 @@ function summarizePayout({ status, payoutStage }: WalletTransaction): OutcomeSum
     icon: Check,
     tone: 'success',
     title: 'On its way',
-    message: "We'll tell you when it's paid. If it can't be, the money returns to your wallet.",
+    message: "We'll tell you when it's paid. If it fails, the money returns to your wallet.",
   };
 }

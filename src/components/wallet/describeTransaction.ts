@@ -13,8 +13,6 @@ import type { Tone } from '../../config/theme';
 import type { PayoutStage, TopupStage, WalletTransaction } from '../../types/api';
 import { formatCount } from '../../utils/text';
 
-const MAX_TITLE_LENGTH = 36;
-
 interface TransactionDescription {
   title: string;
   icon: LucideIcon;
@@ -66,17 +64,6 @@ export function describeTransaction(transaction: WalletTransaction): Transaction
   return {
     ...description,
     title: spotCount === null ? description.title : formatCount(spotCount, 'spot'),
-    detail: description.detail ?? failurePhrase ?? shortenTitle(listingTitle) ?? methodLabel,
+    detail: description.detail ?? failurePhrase ?? listingTitle ?? methodLabel,
   };
-}
-
-/** The time follows the title in the same text, so `numberOfLines` would cut off the time. */
-function shortenTitle(title: string | null): string | null {
-  const characters = Array.from(title ?? '');
-  return characters.length > MAX_TITLE_LENGTH
-    ? `${characters
-        .slice(0, MAX_TITLE_LENGTH - 1)
-        .join('')
-        .trimEnd()}…`
-    : title;
 }

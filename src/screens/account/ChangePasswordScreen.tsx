@@ -1,59 +1,54 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormPage } from '../../components/account/FormPage';
+import { FormIntroduction } from '../../components/account/FormIntroduction';
 import { NewPasswordField } from '../../components/auth/NewPasswordField';
-import { FormPasswordField, Notice } from '../../components/common';
-import { useSnackbar } from '../../contexts/SnackbarContext';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import type { StackScreenProps } from '../../navigation/types';
+import { Card, FormLayout, FormPasswordField, Notice, Screen } from '../../components/common';
+import { StackHeader } from '../../components/navigation/Header';
 import { useChangePasswordMutation } from '../../services/sessionApi';
 
-export const ChangePasswordScreen = ({
-  navigation,
-}: StackScreenProps<'ChangePassword'>): JSX.Element => {
-  const showSnackbar = useSnackbar();
+export const ChangePasswordScreen = (): JSX.Element => {
   const [changePassword] = useChangePasswordMutation();
   const form = useForm({ defaultValues: { password: '', newPassword: '' } });
 
-  const submitForm = useFormSubmit(form, async values => {
-    await changePassword(values).unwrap();
-    showSnackbar('Your password has been changed.');
-    navigation.goBack();
-  });
-
   return (
-    <FormPage
-      title="Change password"
-      icon={KeyRound}
-      heading="Choose a new password"
-      message="You'll stay signed in here, and be signed out on every other device."
+    <Screen
+      header={<StackHeader title="Change password" />}
       offlineMessage="Reconnect to change your password."
-      control={form.control}
-      submitButton={{ label: 'Save password', requiresConnection: true, onPress: submitForm }}
-      footer={
+    >
+      <FormLayout
+        form={form}
+        submitLabel="Save password"
+        successMessage="Password changed"
+        onSubmit={values => changePassword(values).unwrap()}
+      >
+        <FormIntroduction
+          icon={KeyRound}
+          heading="Choose a new password"
+          message="You'll stay signed in here, and be signed out on every other device."
+        />
+        <Card gap={16}>
+          <FormPasswordField
+            control={form.control}
+            name="password"
+            label="Current password"
+            autoFocus
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('newPassword')}
+          />
+          <NewPasswordField
+            control={form.control}
+            name="newPassword"
+            label="New password"
+            returnKeyType="done"
+          />
+        </Card>
         <Notice
           title="Forgot the current one?"
           message={'Sign out, then tap "Forgot password?" to get a code by email.'}
         />
-      }
-    >
-      <FormPasswordField
-        control={form.control}
-        name="password"
-        label="Current password"
-        autoFocus
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
-      />
-      <NewPasswordField
-        control={form.control}
-        name="newPassword"
-        label="New password"
-        returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
-      />
-    </FormPage>
+      </FormLayout>
+    </Screen>
   );
 };

@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type JSX } from 'react';
 import { DeletionBlockers } from '../../components/account/DeletionBlockers';
-import { DeletionEffects } from '../../components/account/DeletionEffects';
+import { DeletionEffects, describeClosingBalance } from '../../components/account/DeletionEffects';
 import { DeletionOptions } from '../../components/account/DeletionOptions';
 import {
   ActionBar,
@@ -78,21 +78,21 @@ export const DeleteAccountScreen = ({
                 onPress={() => setIsConfirming(true)}
               />
             </ActionBar>
+            <ConfirmDialog
+              isVisible={isConfirming}
+              icon={Trash2}
+              title="Delete your account?"
+              message={`${describeClosingBalance(preview)} Erased data can't be restored.`}
+              confirmLabel="Delete forever"
+              cancelLabel="Keep my account"
+              isDestructive
+              requiresConnection
+              onConfirm={deleteAccount}
+              onClose={() => setIsConfirming(false)}
+            />
           </>
         )}
       </QueryView>
-      <ConfirmDialog
-        isVisible={isConfirming}
-        icon={Trash2}
-        title="Delete your account?"
-        message="Your personal data is erased right away, and we can't bring it back."
-        confirmLabel="Delete forever"
-        cancelLabel="Keep my account"
-        isDestructive
-        requiresConnection
-        onConfirm={deleteAccount}
-        onClose={() => setIsConfirming(false)}
-      />
     </Screen>
   );
 };

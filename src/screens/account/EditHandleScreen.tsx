@@ -2,49 +2,51 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormPage } from '../../components/account/FormPage';
-import { FormTextField } from '../../components/common';
+import { FormIntroduction } from '../../components/account/FormIntroduction';
+import { Card, FormLayout, FormTextField, Screen } from '../../components/common';
+import { StackHeader } from '../../components/navigation/Header';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
-import { useSnackbar } from '../../contexts/SnackbarContext';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import type { StackScreenProps } from '../../navigation/types';
 import { useUpdateCurrentUserMutation } from '../../services/sessionApi';
 
-export const EditHandleScreen = ({ navigation }: StackScreenProps<'EditHandle'>): JSX.Element => {
+export const EditHandleScreen = (): JSX.Element => {
   const user = useCurrentUser();
-  const showSnackbar = useSnackbar();
   const [updateCurrentUser] = useUpdateCurrentUserMutation();
   const form = useForm({ defaultValues: { handle: user.handle } });
 
-  const submitForm = useFormSubmit(form, async ({ handle }) => {
-    await updateCurrentUser({ handle: handle.trim().replace(/^@/, '') }).unwrap();
-    showSnackbar('Your handle has been changed.');
-    navigation.goBack();
-  });
+  const saveHandle = ({ handle }: { handle: string }): Promise<unknown> =>
+    updateCurrentUser({ handle: handle.trim().replace(/^@/, '') }).unwrap();
 
   return (
-    <FormPage
-      title="Edit handle"
-      icon={UserRound}
-      heading="Your public name"
-      message="Members see it on your listings, ratings and wins. It needn't be your real name."
+    <Screen
+      header={<StackHeader title="Edit handle" />}
       offlineMessage="Reconnect to change your handle."
-      control={form.control}
-      submitButton={{ label: 'Save handle', requiresConnection: true, onPress: submitForm }}
     >
-      <FormTextField
-        control={form.control}
-        name="handle"
-        label="Handle"
-        hint="3 to 20 letters, digits or underscores."
-        icon={AtSign}
-        autoFocus
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
-      />
-    </FormPage>
+      <FormLayout
+        form={form}
+        submitLabel="Save handle"
+        successMessage="Handle saved"
+        onSubmit={saveHandle}
+      >
+        <FormIntroduction
+          icon={UserRound}
+          heading="Your public name"
+          message="Members see it on your listings, ratings and wins. A nickname is fine."
+        />
+        <Card>
+          <FormTextField
+            control={form.control}
+            name="handle"
+            label="Handle"
+            hint="3 to 20 letters, digits or underscores."
+            icon={AtSign}
+            autoFocus
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        </Card>
+      </FormLayout>
+    </Screen>
   );
 };

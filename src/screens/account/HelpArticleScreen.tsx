@@ -3,6 +3,7 @@ import { ArticleSection } from '../../components/account/ArticleSection';
 import { SupportCard } from '../../components/account/SupportCard';
 import { HeroCard, IconCircle, Row, Screen, ScrollContent, Text } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
+import { SpotPattern } from '../../components/wallet/SpotPattern';
 import { HELP_ARTICLES } from '../../constants/helpArticles';
 import type { StackScreenProps } from '../../navigation/types';
 
@@ -15,6 +16,7 @@ export const HelpArticleScreen = ({ route }: StackScreenProps<'HelpArticle'>): J
     >
       <ScrollContent>
         <HeroCard>
+          <SpotPattern hasGoldSpot={false} />
           <Row gap={12}>
             <IconCircle icon={icon} tone="onHero" />
             <Text variant="overline" color="accent">

@@ -39,8 +39,8 @@ export const ProfileScreen = ({ navigation }: TabScreenProps<'Profile'>): JSX.El
     >
       <ScrollContent onRefresh={refetchProfile}>
         <ProfileCard user={user} />
-        {user.suspensionReason !== null && <SuspensionNotice reason={user.suspensionReason} />}
-        {user.selfExcludedUntil !== null && <BreakNotice endsAt={user.selfExcludedUntil} />}
+        <SuspensionNotice reason={user.suspensionReason} />
+        <BreakNotice endsAt={user.selfExcludedUntil} />
         {user.isReviewer && user.suspensionReason === null && (
           <ListGroup>
             <ListRow

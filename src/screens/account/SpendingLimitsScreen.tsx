@@ -20,7 +20,7 @@ export const SpendingLimitsScreen = ({
       <QueryView query={limitsQuery} skeleton={<CardsSkeleton heights={[180, 128, 228]} />}>
         {limits => (
           <ScrollContent onRefresh={limitsQuery.refetch}>
-            {limits.selfExcludedUntil !== null && <BreakNotice endsAt={limits.selfExcludedUntil} />}
+            <BreakNotice endsAt={limits.selfExcludedUntil} />
             <SpendingSummaryCard limits={limits} />
             <TopupLimitCard
               limits={limits}

@@ -1,7 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormPage } from '../../components/account/FormPage';
+import { PasswordResetLayout } from '../../components/auth/PasswordResetLayout';
 import { FormEmailField } from '../../components/common';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { StackScreenProps } from '../../navigation/types';
@@ -20,14 +20,14 @@ export const ForgotPasswordScreen = ({
   });
 
   return (
-    <FormPage
-      title="Reset password"
+    <PasswordResetLayout
+      stepNumber={1}
       icon={KeyRound}
       heading="Forgot your password?"
       message="Enter the email you signed up with, and we'll send you a 6-digit code."
-      offlineMessage="Reconnect to get a code."
       control={form.control}
-      submitButton={{ label: 'Send code', onPress: submitForm }}
+      submitLabel="Send code"
+      onSubmit={submitForm}
     >
       <FormEmailField
         control={form.control}
@@ -38,6 +38,6 @@ export const ForgotPasswordScreen = ({
         returnKeyType="send"
         onSubmitEditing={() => void submitForm()}
       />
-    </FormPage>
+    </PasswordResetLayout>
   );
 };

@@ -1,8 +1,8 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormPage } from '../../components/account/FormPage';
 import { NewPasswordField } from '../../components/auth/NewPasswordField';
+import { PasswordResetLayout } from '../../components/auth/PasswordResetLayout';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSignIn } from '../../hooks/useSignIn';
@@ -21,20 +21,20 @@ export const NewPasswordScreen = ({
 
   const submitForm = useFormSubmit(form, async ({ password }) => {
     await confirmPasswordReset({ email, code, password }).unwrap();
-    showSnackbar('Your password has been changed.');
+    showSnackbar('Password changed');
     // The code is used up, so this form cannot be submitted again after a failed sign-in.
     await signIn({ email, password }).catch(() => navigation.popTo('SignIn'));
   });
 
   return (
-    <FormPage
-      title="Reset password"
+    <PasswordResetLayout
+      stepNumber={3}
       icon={LockKeyhole}
       heading="Choose a new password"
       message="We'll sign you in here, and sign you out on every other device."
-      offlineMessage="Reconnect to save your password."
       control={form.control}
-      submitButton={{ label: 'Save and sign in', onPress: submitForm }}
+      submitLabel="Save and sign in"
+      onSubmit={submitForm}
     >
       <NewPasswordField
         control={form.control}
@@ -44,6 +44,6 @@ export const NewPasswordScreen = ({
         returnKeyType="go"
         onSubmitEditing={() => void submitForm()}
       />
-    </FormPage>
+    </PasswordResetLayout>
   );
 };

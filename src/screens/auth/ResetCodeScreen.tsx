@@ -2,8 +2,8 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormPage } from '../../components/account/FormPage';
 import { CodeField } from '../../components/auth/CodeField';
+import { PasswordResetLayout } from '../../components/auth/PasswordResetLayout';
 import { Button, Divider, Text } from '../../components/common';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -40,14 +40,14 @@ export const ResetCodeScreen = ({
   };
 
   return (
-    <FormPage
-      title="Reset password"
+    <PasswordResetLayout
+      stepNumber={2}
       icon={MailCheck}
       heading="Check your email"
       message={`If ${email} has an account, a code is on its way.`}
-      offlineMessage="Reconnect to check your code."
       control={form.control}
-      submitButton={{ label: 'Continue', onPress: submitForm }}
+      submitLabel="Continue"
+      onSubmit={submitForm}
     >
       <CodeField control={form.control} onComplete={() => void submitForm()} />
       <Divider />
@@ -61,6 +61,6 @@ export const ResetCodeScreen = ({
         isSmall
         onPress={resendCode}
       />
-    </FormPage>
+    </PasswordResetLayout>
   );
 };

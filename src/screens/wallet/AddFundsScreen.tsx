@@ -3,15 +3,19 @@ import Lock from 'lucide-react-native/icons/lock';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
+import { BreakNotice } from '../../components/account/BreakNotice';
+import { SuspensionNotice } from '../../components/account/SuspensionNotice';
 import { Notice, RadioGroup, Screen, ScrollContent } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
 import { AmountActionBar } from '../../components/wallet/AmountActionBar';
-import { AmountCard } from '../../components/wallet/AmountCard';
+import { AmountCard, createDollarPreset } from '../../components/wallet/AmountCard';
 import { CurrentBalanceRow } from '../../components/wallet/CurrentBalanceRow';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useIsSelfExcluded } from '../../hooks/useIsSelfExcluded';
 import type { StackScreenProps } from '../../navigation/types';
+import { useGetSpendingLimitsQuery } from '../../services/accountApi';
 import { useCreateTopupMutation } from '../../services/walletApi';
 import type { TopupMethod } from '../../types/api';
 import type { Option } from '../../types/option';
@@ -21,16 +25,13 @@ import type { WalletParamList } from './params';
 const MIN_TOPUP_CENTS = 1_000;
 const MAX_TOPUP_CENTS = 200_000;
 
-const PRESETS = [10, 25, 50, 100].map(dollars => ({
-  label: `$${dollars}`,
-  amountCents: dollars * 100,
-}));
+const PRESETS = [10, 25, 50, 100].map(createDollarPreset);
 
 const METHOD_OPTIONS: Option<TopupMethod>[] = [
   {
     value: 'card',
     label: 'Card',
-    description: 'Spotlot never sees your card number',
+    description: 'We never see your card number',
     icon: CreditCard,
   },
   {
@@ -46,7 +47,9 @@ export const AddFundsScreen = ({
   route,
 }: StackScreenProps<'AddFunds'>): JSX.Element => {
   const { shortfallCents, previousInput } = route.params ?? {};
-  const { currency } = useCurrentUser();
+  const { suspensionReason, selfExcludedUntil } = useCurrentUser();
+  const isRestricted = useIsSelfExcluded(selfExcludedUntil) || suspensionReason !== null;
+  const remainingLimitCents = useGetSpendingLimitsQuery().currentData?.remainingCents ?? null;
   const [createTopup] = useCreateTopupMutation();
   const { getKey } = useIdempotencyKey();
   const [method, setMethod] = useState(previousInput?.method ?? 'card');
@@ -55,30 +58,48 @@ export const AddFundsScreen = ({
   const submitForm = useFormSubmit(form, async ({ amount }) => {
     const input = { amount: parseCents(amount) ?? 0, method };
     const topup = await createTopup({ input, idempotencyKey: getKey(input) }).unwrap();
-    // Replaced, so that leaving the payment returns to the screen that opened this one.
-    navigation.replace('TopupPayment', { topupId: topup.id, shortfallCents });
+    // `replace` acts on the top screen, which is another one if the member went back meanwhile.
+    if (navigation.isFocused()) {
+      navigation.replace('TopupPayment', { topupId: topup.id, shortfallCents });
+    }
   });
 
   return (
     <Screen header={<StackHeader title="Add funds" />} offlineMessage="Reconnect to add funds.">
       <ScrollContent>
+        <SuspensionNotice reason={suspensionReason} />
+        <BreakNotice endsAt={selfExcludedUntil} />
         <CurrentBalanceRow shortfallCents={shortfallCents} />
         <AmountCard
-          form={form}
-          currency={currency}
+          control={form.control}
+          name="amount"
+          label="Amount"
           presets={PRESETS}
-          hint={`From ${formatCents(MIN_TOPUP_CENTS)} to ${formatCents(MAX_TOPUP_CENTS)} at a time.`}
+          hint={describeAllowedAmounts(remainingLimitCents)}
         />
         <RadioGroup label="Pay with" options={METHOD_OPTIONS} value={method} onChange={setMethod} />
         <Notice
           title="Only earnings can be withdrawn"
-          message="Funds that you add, and refunds of them, stay in your wallet for spots and Buy It Now."
+          message="Money you add stays in your wallet for spots and Buy It Now. Refunds go there too."
         />
       </ScrollContent>
-      <AmountActionBar form={form} verb="Add" icon={Lock} onSubmit={submitForm} />
+      <AmountActionBar
+        control={form.control}
+        verb="Add"
+        icon={Lock}
+        isDisabled={isRestricted}
+        onSubmit={submitForm}
+      />
     </Screen>
   );
 };
+
+function describeAllowedAmounts(remainingLimitCents: number | null): string {
+  const range = `From ${formatCents(MIN_TOPUP_CENTS)} to ${formatCents(MAX_TOPUP_CENTS)} at a time.`;
+  return remainingLimitCents === null
+    ? range
+    : `${range}\n${formatCents(remainingLimitCents)} left of your 30-day limit.`;
+}
 
 function getInitialAmount(params: WalletParamList['AddFunds']): string {
   const amountCents = params?.previousInput?.amount ?? params?.shortfallCents;

@@ -1,14 +1,13 @@
+import Landmark from 'lucide-react-native/icons/landmark';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import AtSign from 'lucide-react-native/icons/at-sign';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
+import { FormIntroduction } from '../../components/account/FormIntroduction';
 import {
   Card,
   FormEmailField,
   FormLayout,
   FormPasswordField,
-  ListGroup,
-  ListRow,
   Notice,
   Screen,
 } from '../../components/common';
@@ -31,22 +30,22 @@ export const PayoutMethodScreen = (): JSX.Element => {
         successMessage="Payout method saved"
         onSubmit={values => setPayoutMethod(values).unwrap()}
       >
-        {currentEmail !== null && (
-          <ListGroup>
-            <ListRow
-              icon={AtSign}
-              tone="gold"
-              title={currentEmail}
-              subtitle="Receives your withdrawals now"
-            />
-          </ListGroup>
-        )}
+        <FormIntroduction
+          icon={Landmark}
+          heading="Get paid by PayPal"
+          message={
+            currentEmail === null
+              ? 'Choose the account that receives your earnings.'
+              : `Your withdrawals now go to ${currentEmail}.`
+          }
+        />
         <Card gap={16}>
           <FormEmailField
             control={form.control}
             name="email"
             label="PayPal email"
-            hint="Check it carefully: your withdrawals go to this address."
+            placeholder="you@example.com"
+            hint="Check it carefully. A paid withdrawal can't be recalled."
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('password')}

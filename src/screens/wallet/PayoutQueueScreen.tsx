@@ -1,30 +1,12 @@
-import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useState, type JSX } from 'react';
-import {
-  CardsSkeleton,
-  ConfirmDialog,
-  EmptyState,
-  PagedList,
-  ReasonDialog,
-  Screen,
-} from '../../components/common';
+import { CardsSkeleton, EmptyState, PagedList, Screen } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
+import { PayoutDecisionDialogs } from '../../components/wallet/PayoutDecisionDialogs';
 import { QueuedPayoutCard, type PayoutDecision } from '../../components/wallet/QueuedPayoutCard';
-import { useSnackbar } from '../../contexts/SnackbarContext';
 import type { StackScreenProps } from '../../navigation/types';
-import {
-  useListPayoutQueueInfiniteQuery,
-  useRejectPayoutMutation,
-  useReleasePayoutMutation,
-} from '../../services/payoutReviewApi';
+import { useListPayoutQueueInfiniteQuery } from '../../services/payoutReviewApi';
 import type { QueuedPayout } from '../../types/api';
-import { formatCents } from '../../utils/money';
-
-const REJECTION_PRESETS = [
-  { label: 'Check email', reason: 'Please contact support to confirm your PayPal email.' },
-  { label: 'Check sale', reason: 'We are still checking the payments for your sale.' },
-];
 
 export const PayoutQueueScreen = ({ navigation }: StackScreenProps<'PayoutQueue'>): JSX.Element => {
   const queueQuery = useListPayoutQueueInfiniteQuery();
@@ -59,7 +41,7 @@ export const PayoutQueueScreen = ({ navigation }: StackScreenProps<'PayoutQueue'
         }
       />
       {selectedPayout && (
-        <DecisionDialogs
+        <PayoutDecisionDialogs
           key={selectedPayout.id}
           payout={selectedPayout}
           decision={decision}
@@ -67,54 +49,5 @@ export const PayoutQueueScreen = ({ navigation }: StackScreenProps<'PayoutQueue'
         />
       )}
     </Screen>
-  );
-};
-
-interface DecisionDialogsProps {
-  payout: QueuedPayout;
-  decision: PayoutDecision | null;
-  onClose: () => void;
-}
-
-const DecisionDialogs = ({ payout, decision, onClose }: DecisionDialogsProps): JSX.Element => {
-  const showSnackbar = useSnackbar();
-  const [releasePayout] = useReleasePayoutMutation();
-  const [rejectPayout] = useRejectPayoutMutation();
-  const amount = `${formatCents(payout.amountCents)} ${payout.currency}`;
-  const rejectionMessage =
-    payout.kind === 'closing'
-      ? 'The money stays in the closed wallet and returns to this queue in 7 days.'
-      : 'The money returns to their wallet, and they see your reason.';
-
-  return (
-    <>
-      <ConfirmDialog
-        isVisible={decision === 'release'}
-        icon={Banknote}
-        title={`Release ${amount}?`}
-        message={`It goes to ${payout.email} and can't be recalled. This member's later withdrawals to that address skip review.`}
-        confirmLabel="Release payout"
-        requiresConnection
-        onConfirm={async () => {
-          await releasePayout(payout.id).unwrap();
-          showSnackbar('Payout released');
-        }}
-        onClose={onClose}
-      />
-      <ReasonDialog
-        isVisible={decision === 'reject'}
-        icon={Ban}
-        title={`Reject ${amount}?`}
-        message={rejectionMessage}
-        confirmLabel="Reject payout"
-        isDestructive
-        presets={REJECTION_PRESETS}
-        onConfirm={async reason => {
-          await rejectPayout({ payoutId: payout.id, reason }).unwrap();
-          showSnackbar('Payout rejected');
-        }}
-        onClose={onClose}
-      />
-    </>
   );
 };

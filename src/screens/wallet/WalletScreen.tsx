@@ -43,7 +43,7 @@ export const WalletScreen = ({ navigation }: StackScreenProps<'Wallet'>): JSX.El
   return (
     <Screen
       header={<StackHeader title="Wallet" />}
-      offlineMessage="Adding funds and withdrawing are paused."
+      offlineMessage="Reconnect to add or withdraw funds."
     >
       <QueryView query={walletQuery} skeleton={<CardsSkeleton heights={[162, 66, 300]} />}>
         {wallet => (

@@ -1,68 +1,57 @@
-import Tag from 'lucide-react-native/icons/tag';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type JSX } from 'react';
-import { EmptyState, QueryView, Screen, ScrollContent } from '../../components/common';
+import type { JSX } from 'react';
+import { CardsSkeleton, QueryView, Screen, ScrollContent } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
+import { WithdrawalEmptyState } from '../../components/wallet/WithdrawalEmptyState';
 import { WithdrawalForm } from '../../components/wallet/WithdrawalForm';
 import { WithdrawalOutcome } from '../../components/wallet/WithdrawalOutcome';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import type { StackScreenProps } from '../../navigation/types';
-import { useGetWalletQuery } from '../../services/walletApi';
-import type { Wallet, WalletTransaction } from '../../types/api';
-import { formatCents } from '../../utils/money';
+import { toApiError } from '../../services/apiError';
+import { useGetWalletQuery, useWithdrawEarningsMutation } from '../../services/walletApi';
+import type { PayoutInput, Wallet } from '../../types/api';
 
 export const WithdrawScreen = ({ navigation }: StackScreenProps<'Withdraw'>): JSX.Element => {
   const walletQuery = useGetWalletQuery();
-  const [payout, setPayout] = useState<WalletTransaction | null>(null);
+  const [withdrawEarnings, withdrawal] = useWithdrawEarningsMutation();
+  const { getKey } = useIdempotencyKey();
+
+  const requestWithdrawal = async (input: PayoutInput): Promise<void> => {
+    await withdrawEarnings({ input, idempotencyKey: getKey(input) }).unwrap();
+  };
 
   const renderContent = (wallet: Wallet): JSX.Element => {
-    if (payout) {
+    if (withdrawal.data) {
       return (
-        <WithdrawalOutcome payout={payout} wallet={wallet} onDone={() => navigation.goBack()} />
+        <WithdrawalOutcome
+          payout={withdrawal.data}
+          wallet={wallet}
+          onDone={() => navigation.goBack()}
+        />
       );
     }
-    if (wallet.withdrawableCents === 0) {
+    // A request whose response was lost can empty the wallet. Its form stays, for the retry.
+    if (wallet.withdrawableCents === 0 && withdrawal.isUninitialized) {
       return (
         <ScrollContent onRefresh={walletQuery.refetch}>
-          <NothingWithdrawable wallet={wallet} onAddFunds={() => navigation.navigate('AddFunds')} />
+          <WithdrawalEmptyState wallet={wallet} />
         </ScrollContent>
       );
     }
     return (
       <WithdrawalForm
         wallet={wallet}
+        isOutcomeUnknown={withdrawal.isError && toApiError(withdrawal.error).status === null}
         onEditMethod={() => navigation.navigate('PayoutMethod')}
-        onRequested={setPayout}
+        onSubmit={requestWithdrawal}
       />
     );
   };
 
   return (
     <Screen header={<StackHeader title="Withdraw" />} offlineMessage="Reconnect to withdraw.">
-      <QueryView query={walletQuery}>{renderContent}</QueryView>
+      <QueryView query={walletQuery} skeleton={<CardsSkeleton heights={[102, 190, 86]} />}>
+        {renderContent}
+      </QueryView>
     </Screen>
   );
-};
-
-interface NothingWithdrawableProps {
-  wallet: Wallet;
-  onAddFunds: () => void;
-}
-
-const NothingWithdrawable = ({ wallet, onAddFunds }: NothingWithdrawableProps): JSX.Element => {
-  if (wallet.balanceCents < 0) {
-    return (
-      <EmptyState
-        icon={TriangleAlert}
-        tone="urgent"
-        title="Withdrawals are paused"
-        message={`A reversed payment left your balance at ${formatCents(wallet.balanceCents)}. Bring it above zero to withdraw again.`}
-        action={{ label: 'Add funds', requiresConnection: true, onPress: onAddFunds }}
-      />
-    );
-  }
-  const message =
-    wallet.pendingEarningsCents > 0
-      ? `Your ${formatCents(wallet.pendingEarningsCents)} of pending earnings is released on delivery, or 14 days after you ship.`
-      : 'Only earnings from your sales can be withdrawn. They are released on delivery, or 14 days after you ship.';
-  return <EmptyState icon={Tag} title="Nothing to withdraw yet" message={message} />;
 };

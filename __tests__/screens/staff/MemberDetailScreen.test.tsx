@@ -49,6 +49,17 @@ it('opens an order that the member sold', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'OrderDetail', params: { orderId: 'order-9' } });
 });
 
+it('names the buyer of an order that the member sold', async () => {
+  const buyer = buildUser({ handle: 'jordan' });
+  mockRoute(`GET ${MEMBER_PATH}/orders`, buildPage([buildOrder({ buyer })]));
+  await renderMember();
+
+  await pressControl('Orders');
+  await pressControl('Sold', 'tab');
+
+  expect(await screen.findByText('Buyer: @jordan')).toBeOnTheScreen();
+});
+
 it('warns that a suspension cancels no live listing', async () => {
   await renderMember(buildMember({ liveListingCount: 3 }));
 

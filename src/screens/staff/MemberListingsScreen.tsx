@@ -16,7 +16,7 @@ export const MemberListingsScreen = ({
   const listingsQuery = useListMemberListingsInfiniteQuery(route.params.userId);
   return (
     <Screen
-      header={<StackHeader title="Member's live listings" />}
+      header={<StackHeader title="Member's listings" />}
       offlineMessage="Reconnect to cancel a listing."
     >
       <PagedList
@@ -26,7 +26,7 @@ export const MemberListingsScreen = ({
             <Card>
               <ListingRow
                 listing={item}
-                subtitle={`${formatCents(item.soldCount * item.spotPriceCents)} ${item.currency} paid by buyers`}
+                subtitle={`${formatCents(item.soldCount * item.spotPriceCents)} ${item.currency} paid`}
                 trailing={<Icon icon={ChevronRight} color="textSecondary" />}
               />
               <SoldProgress listing={item} />

@@ -1,15 +1,8 @@
 import Package from 'lucide-react-native/icons/package';
 import { useState, type JSX } from 'react';
-import {
-  Card,
-  EmptyState,
-  PagedList,
-  Screen,
-  SegmentedControl,
-  Touchable,
-} from '../../components/common';
+import { EmptyState, PagedList, Screen, SegmentedControl } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
-import { OrderSummary } from '../../components/orders/OrderSummary';
+import { MemberOrderCard } from '../../components/staff/MemberOrderCard';
 import type { StackScreenProps } from '../../navigation/types';
 import { useListMemberOrdersInfiniteQuery } from '../../services/staffApi';
 import type { QueryOf } from '../../types/api';
@@ -31,8 +24,9 @@ export const MemberOrdersScreen = ({
   navigation,
   route,
 }: StackScreenProps<'MemberOrders'>): JSX.Element => {
+  const { userId } = route.params;
   const [role, setRole] = useState<Role>('buyer');
-  const ordersQuery = useListMemberOrdersInfiniteQuery({ userId: route.params.userId, role });
+  const ordersQuery = useListMemberOrdersInfiniteQuery({ userId, role });
   const header = (
     <StackHeader title="Member's orders">
       <SegmentedControl options={ROLE_OPTIONS} value={role} onChange={setRole} />
@@ -45,11 +39,11 @@ export const MemberOrdersScreen = ({
         key={role}
         query={ordersQuery}
         renderItem={({ item }) => (
-          <Touchable onPress={() => navigation.navigate('OrderDetail', { orderId: item.id })}>
-            <Card>
-              <OrderSummary order={item} />
-            </Card>
-          </Touchable>
+          <MemberOrderCard
+            order={item}
+            memberId={userId}
+            onPress={() => navigation.navigate('OrderDetail', { orderId: item.id })}
+          />
         )}
         emptyState={<EmptyState icon={Package} title="No orders" message={EMPTY_MESSAGES[role]} />}
       />

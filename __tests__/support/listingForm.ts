@@ -1,4 +1,5 @@
-import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { DoubleTapGuard } from '../../src/components/selling/DoubleTapGuard';
 import { getRequests, mockRoute } from './mockApi';
 import { fillField, pressControl, renderApp } from './renderApp';
 import { buildEstimate } from './sellingFixtures';
@@ -54,19 +55,18 @@ export async function openPricingStep() {
   return device;
 }
 
-export async function completePricingStep() {
+export async function openReviewStep() {
   const device = await openPricingStep();
   await fillField('Total price', '500');
   await fillField('Spots', '100');
   await fillField('Buy It Now price', '560,50');
-  return device;
-}
-
-export async function openReviewStep() {
-  const device = await completePricingStep();
   await pressControl('Review listing');
   await screen.findByText('One last look');
   return device;
+}
+
+export function getGuardedButton() {
+  return within(screen.UNSAFE_getByType(DoubleTapGuard)).getByRole('button');
 }
 
 /** Presses a button once the `DoubleTapGuard` around it accepts touches. */

@@ -26,6 +26,11 @@ const boughtOrder = buildDeliveredOrder({
 
 const overdueOrder = buildOrder({ isOverdue: true, shipBy: '2027-01-09T17:00:00.000Z' });
 
+const paidOrder = toSellerView(buildDeliveredOrder(), {
+  status: 'released',
+  releasedAt: CLOSED_AT,
+});
+
 const extremeOrder = toSellerView(
   buildShippedOrder({
     listing: buildListing({
@@ -100,7 +105,7 @@ export const screens: ScreenDefinition[] = [
       'awaiting-shipment': buildDetailState(buildOrder()),
       digital: buildDetailState(toSellerView(buildDigitalOrder())),
       'seller-shipped': buildDetailState(toSellerView(buildShippedOrder())),
-      'seller-delivered': buildDetailState(toSellerView(buildDeliveredOrder())),
+      'seller-delivered': buildDetailState(paidOrder),
       overdue: buildDetailState(toSellerView(overdueOrder)),
       delivered: buildDetailState(boughtOrder),
       rated: buildDetailState(
@@ -121,10 +126,7 @@ export const screens: ScreenDefinition[] = [
           }),
         }),
       ),
-      'earnings-released': buildDetailState(
-        toSellerView(buildDeliveredOrder(), { status: 'released', releasedAt: CLOSED_AT }),
-        scrollToEnd,
-      ),
+      'earnings-released': buildDetailState(paidOrder, scrollToEnd),
       extremes: buildDetailState(extremeOrder, scrollToEnd),
     },
   },

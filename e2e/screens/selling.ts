@@ -103,7 +103,7 @@ export const screens: ScreenDefinition[] = [
     route: 'CreateListing',
     states: {
       suspended: { user: buildUser({ suspensionReason: 'Two orders were never shipped.' }) },
-      'upload-queued': {
+      'upload-paused': {
         isOffline: true,
         async prepare(page) {
           await choosePhotos(page);

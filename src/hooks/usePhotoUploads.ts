@@ -8,13 +8,13 @@ import type { RootState } from '../store/createStore';
 import { photosAdded, photoUploaded, selectFormPhotos } from '../store/listingFormSlice';
 import type { FormPhoto, FormPhotoWithUpload, PhotoUploadState } from '../types/listingForm';
 import type { PickedPhoto } from '../types/pickers';
-import { canRetryUpload } from '../utils/listingForm';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useIsOffline } from './useIsOffline';
 
 /** The server refused the file itself, so sending it again cannot succeed. */
 const REFUSED_FILE_STATUSES: (number | null)[] = [400, 413, 415];
 
+const PAUSED_UPLOAD: PhotoUploadState = { status: 'paused' };
 const INTERRUPTED_UPLOAD: PhotoUploadState = {
   status: 'failed',
   message: 'The upload was interrupted.',
@@ -35,14 +35,16 @@ export function usePhotoUploads(): PhotoUploads {
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
   const { getUpload, uploadInSequence } = useUploadQueue();
-  const photos = useAppSelector(selectFormPhotos).map(photo => ({
+  const storedPhotos = useAppSelector(selectFormPhotos);
+  const retryableIds = storedPhotos
+    .filter(photo => canRetryUpload(getUpload(photo)))
+    .map(photo => photo.id);
+  const photos = storedPhotos.map(photo => ({
     ...photo,
-    upload: getUpload(photo),
+    upload: isOffline && retryableIds.includes(photo.id) ? PAUSED_UPLOAD : getUpload(photo),
   }));
 
-  const resumeUploads = useEffectEvent(() => {
-    void uploadInSequence(photos.filter(canRetryUpload).map(photo => photo.id));
-  });
+  const resumeUploads = useEffectEvent(() => void uploadInSequence(retryableIds));
 
   useEffect(() => {
     if (!isOffline) {
@@ -115,6 +117,10 @@ function useUploadPhoto(): (photoId: string, onProgress: (ratio: number) => void
     const { urls } = await sendPhotos({ formData, onProgress }).unwrap();
     store.dispatch(photoUploaded({ id: photoId, url: urls[0] ?? null }));
   };
+}
+
+function canRetryUpload(upload: PhotoUploadState): boolean {
+  return upload.status === 'failed' && upload.canRetry;
 }
 
 function toFailedUpload(error: unknown): PhotoUploadState {

@@ -27,6 +27,7 @@ export interface FormPhoto {
 
 export type PhotoUploadState =
   | { status: 'uploaded' }
+  | { status: 'paused' }
   | { status: 'uploading'; progressRatio: number }
   | { status: 'failed'; message: string; canRetry: boolean };
 

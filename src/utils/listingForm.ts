@@ -92,16 +92,13 @@ export function validateListingForm(values: ListingFormValues): ListingFieldErro
   };
 }
 
-export function canRetryUpload({ upload }: FormPhotoWithUpload): boolean {
-  return upload.status === 'failed' && upload.canRetry;
-}
-
 export function findUploadError(photos: FormPhotoWithUpload[]): string | undefined {
   const statuses = photos.map(photo => photo.upload.status);
   if (statuses.includes('failed')) {
     return "Retry or remove the photos that didn't upload.";
   }
-  return statuses.includes('uploading') ? 'Wait for your photos to finish uploading.' : undefined;
+  const isComplete = statuses.every(status => status === 'uploaded');
+  return isComplete ? undefined : 'Wait for your photos to finish uploading.';
 }
 
 /** "10 to 1,000 spots". */

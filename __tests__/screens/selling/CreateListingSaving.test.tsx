@@ -1,6 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
-  completePricingStep,
+  getGuardedButton,
   openPricingStep,
   openReviewStep,
   pressGuardedButton,
@@ -65,12 +65,10 @@ it('submits the typed values', async () => {
   });
 });
 
-it('blocks "Submit for review" as it replaces "Review listing", against a double tap', async () => {
-  await completePricingStep();
+it('guards "Submit for review" against a double tap on "Review listing"', async () => {
+  await openReviewStep();
 
-  await pressControl('Review listing');
-
-  await waitFor(() => expect(screen.getByLabelText('Submit for review')).toBeDisabled());
+  expect(getGuardedButton()).toHaveAccessibleName('Submit for review');
 });
 
 it('starts the next listing with an empty form', async () => {

@@ -1,6 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildListing, buildUser } from '../../support/fixtures';
-import { pressGuardedButton, waitForRequestBody } from '../../support/listingForm';
+import {
+  getGuardedButton,
+  pressGuardedButton,
+  waitForRequestBody,
+} from '../../support/listingForm';
 import { createErrorResponse, mockRoute } from '../../support/mockApi';
 import { fillField, getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
 import {
@@ -103,6 +107,14 @@ describe('Review Detail', () => {
     await waitFor(() => expect(getCurrentRoute().params).toEqual({ listingId: 'listing-2' }));
   });
 
+  it('guards Approve against a double tap on the previous listing', async () => {
+    await renderDetail();
+
+    await screen.findByText('Rookie card');
+
+    expect(getGuardedButton()).toHaveAccessibleName('Approve');
+  });
+
   it('returns to the queue after the last decision', async () => {
     await renderDetail();
 
@@ -142,6 +154,14 @@ describe('Review Detail', () => {
 
     expect(await screen.findByText(/Another reviewer must decide/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  });
+
+  it("asks for no decision on the reviewer's own live listing", async () => {
+    await renderDetail({ listing: buildListing({ isSeller: true }), canDecide: false });
+
+    await screen.findByText('Rookie card');
+
+    expect(screen.queryByText(/Another reviewer must decide/)).toBeNull();
   });
 
   it('unfeatures a live listing', async () => {

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii } from '../../config/theme';
@@ -6,6 +7,13 @@ import { createStylesHook } from '../../hooks/useColors';
 import type { FormPhotoWithUpload } from '../../types/listingForm';
 import { Column, IconCircle, ProgressBar, Text, Touchable } from '../common';
 import { FormPhotoImage } from './FormPhotoImage';
+
+const STATUS_ICONS = {
+  uploaded: null,
+  uploading: null,
+  paused: { icon: CloudUpload, tone: 'surface' },
+  failed: { icon: CircleAlert, tone: 'urgent' },
+} as const;
 
 interface PhotoTileProps {
   photo: FormPhotoWithUpload;
@@ -17,6 +25,7 @@ interface PhotoTileProps {
 export const PhotoTile = ({ photo, index, isSelected, onPress }: PhotoTileProps): JSX.Element => {
   const styles = useStyles();
   const { upload } = photo;
+  const statusIcon = STATUS_ICONS[upload.status];
   return (
     <Touchable
       role="radio"
@@ -37,9 +46,9 @@ export const PhotoTile = ({ photo, index, isSelected, onPress }: PhotoTileProps)
             </Column>
           </Column>
         )}
-        {upload.status === 'failed' && (
+        {statusIcon && (
           <Column align="center" justify="center" style={[StyleSheet.absoluteFill, styles.scrim]}>
-            <IconCircle icon={CircleAlert} tone="urgent" size={32} />
+            <IconCircle size={32} {...statusIcon} />
           </Column>
         )}
       </View>

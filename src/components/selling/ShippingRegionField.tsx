@@ -4,7 +4,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import Truck from 'lucide-react-native/icons/truck';
 import { useRef, type JSX } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { COUNTRY_LABELS } from '../../constants/labels';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import type { ShippingRegion } from '../../types/api';
@@ -42,11 +41,6 @@ export const ShippingRegionField = ({
   };
   const { label } = options[field.value];
 
-  const openSheet = (): void => {
-    Keyboard.dismiss();
-    sheetRef.current?.open();
-  };
-
   return (
     <Column gap={0}>
       <Row justify="space-between">
@@ -55,7 +49,7 @@ export const ShippingRegionField = ({
           label={label}
           accessibilityLabel={`Shipping region: ${label}`}
           trailingIcon={ChevronDown}
-          onPress={openSheet}
+          onPress={() => sheetRef.current?.open()}
         />
       </Row>
       <OptionSheet

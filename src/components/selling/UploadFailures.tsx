@@ -2,10 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { JSX } from 'react';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { photoRemoved } from '../../store/listingFormSlice';
 import type { FormPhotoWithUpload } from '../../types/listingForm';
-import { canRetryUpload } from '../../utils/listingForm';
 import { formatCount } from '../../utils/text';
 import { Notice, TextButton } from '../common';
 
@@ -14,14 +12,14 @@ interface UploadFailuresProps {
   onRetry: (photoId: string) => void;
 }
 
-/** One notice for each failed photo. Offline, those that wait for a connection share one. */
+/** One notice for each failed upload, and one for all that are paused while offline. */
 export const UploadFailures = ({ photos, onRetry }: UploadFailuresProps): JSX.Element => {
   const dispatch = useAppDispatch();
-  const queuedPhotos = useIsOffline() ? photos.filter(canRetryUpload) : [];
+  const pausedCount = photos.filter(photo => photo.upload.status === 'paused').length;
 
   const renderFailure = (photo: FormPhotoWithUpload, index: number): JSX.Element | null => {
     const { id, upload } = photo;
-    if (upload.status !== 'failed' || queuedPhotos.includes(photo)) {
+    if (upload.status !== 'failed') {
       return null;
     }
     const action = upload.canRetry
@@ -47,10 +45,10 @@ export const UploadFailures = ({ photos, onRetry }: UploadFailuresProps): JSX.El
 
   return (
     <>
-      {queuedPhotos.length > 0 && (
+      {pausedCount > 0 && (
         <Notice
           icon={CloudUpload}
-          message={`${formatCount(queuedPhotos.length, 'photo')} will upload when you're back online.`}
+          message={`${formatCount(pausedCount, 'photo')} will upload when you're back online.`}
         />
       )}
       {photos.map(renderFailure)}

@@ -129,7 +129,7 @@ const CarrierField = ({ control }: { control: Control<ShipmentInput> }): JSX.Ele
 
 function getScreenTitle(order: Order | undefined): string {
   if (order?.canEditTracking) {
-    return order.isDigital ? 'Correct reference' : 'Correct tracking';
+    return order.isDigital ? 'Edit reference' : 'Edit tracking';
   }
   return order?.isDigital ? 'Send order' : 'Ship order';
 }

@@ -58,7 +58,7 @@ interface ReviewActionsProps {
   onNext: () => void;
 }
 
-const ReviewActions = ({ review, onNext }: ReviewActionsProps): JSX.Element => {
+const ReviewActions = ({ review, onNext }: ReviewActionsProps): JSX.Element | null => {
   const { listing, canDecide, canModerate, nextListingId } = review;
   if (canDecide) {
     return <DecisionBar listing={listing} onDecided={onNext} />;
@@ -66,11 +66,14 @@ const ReviewActions = ({ review, onNext }: ReviewActionsProps): JSX.Element => {
   if (canModerate) {
     return <ModerationBar listing={listing} />;
   }
+  if (listing.liveAt !== null) {
+    return null;
+  }
   return (
     <ActionBar>
       <Notice
         message={
-          listing.isSeller
+          listing.state === 'pending'
             ? 'Another reviewer must decide on your own listing.'
             : "This listing isn't waiting for a decision."
         }

@@ -56,7 +56,7 @@ export const SegmentedControl = <Value extends string>({
 
 const useStyles = createStylesHook(colors => ({
   track: { padding: 4, borderRadius: radii.full, backgroundColor: colors.surfaceMuted },
-  segment: { flex: 1, justifyContent: 'center', borderRadius: radii.full },
+  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: radii.full },
   label: { alignSelf: 'center', maxWidth: '100%' },
   badge: { top: -13, right: -13 },
   selected: { backgroundColor: colors.primary },

@@ -15,6 +15,7 @@ const user = buildUser({ isReviewer: true });
 const params = { userId: 'seller-1' };
 const MEMBER_ROUTE = 'GET /staff/members/seller-1';
 const NOT_FOUND_MESSAGE = 'No member has that handle or email.';
+const OTHER_SELLER = buildUser({ id: 'seller-2', handle: 'harbor_sports' });
 const JERSEY = describeSampleItem('home-jersey', 'Signed Harbor home jersey');
 
 function buildListScreen(
@@ -139,8 +140,14 @@ export const screens: ScreenDefinition[] = [
     buildListing({ ...JERSEY, soldCount: 91 }),
   ]),
   buildListScreen('member-orders', 'MemberOrders', `${MEMBER_ROUTE}/orders`, [
-    buildOrder({ role: 'reviewer' }),
-    buildOrder({ id: 'order-2', role: 'reviewer', source: 'bin', status: 'delivered' }),
+    buildOrder({ role: 'reviewer', seller: OTHER_SELLER }),
+    buildOrder({
+      id: 'order-2',
+      role: 'reviewer',
+      seller: OTHER_SELLER,
+      source: 'bin',
+      status: 'delivered',
+    }),
   ]),
   buildListScreen('audit-log', 'AuditLog', 'GET /staff/actions', [
     buildStaffAction(),

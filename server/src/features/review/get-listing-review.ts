@@ -1,4 +1,4 @@
-import { count, eq } from 'drizzle-orm';
+import { and, eq, isNotNull, notInArray } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
 import { users } from '../../db/schema/accounts.js';
@@ -30,21 +30,20 @@ async function getHistoryForReview(
   db: Queryable,
   sellerId: string,
 ): Promise<ListingReview['sellerHistory']> {
-  const { suspensionReason, ...listingCounts } = getSingleRow(
-    await db
-      .select({
-        suspensionReason: users.suspensionReason,
-        approvedListingCount: count(listings.liveAt),
-        // Only a reviewer's cancellation has a reason.
-        staffCancellationCount: count(listings.cancelReason),
-      })
-      .from(users)
-      .leftJoin(listings, eq(listings.sellerId, users.id))
-      .where(eq(users.id, sellerId))
-      .groupBy(users.id),
+  const { suspensionReason } = getSingleRow(
+    await db.select().from(users).where(eq(users.id, sellerId)),
+  );
+  // Both conditions name the state, so that PostgreSQL need not fetch each of the seller's listings.
+  const isOwn = eq(listings.sellerId, sellerId);
+  const wasApproved = notInArray(listings.state, ['draft', 'pending', 'rejected']);
+  // Only a reviewer's cancellation has a reason.
+  const wasCancelledByStaff = and(
+    eq(listings.state, 'cancelled'),
+    isNotNull(listings.cancelReason),
   );
   return {
-    ...listingCounts,
+    approvedListingCount: await db.$count(listings, and(isOwn, wasApproved)),
+    staffCancellationCount: await db.$count(listings, and(isOwn, wasCancelledByStaff)),
     ...(await getSellerHistory(db, sellerId)),
     isSuspended: suspensionReason !== null,
   };

@@ -56,6 +56,30 @@ test('Retry after a lost purchase response confirms the one payment', async ({
   expect(await getBalanceCents(marketplace, buyer)).toBe(500);
 });
 
+test('paying again from a reopened Checkout after a lost response charges once', async ({
+  page,
+  marketplace,
+  launchAs,
+}) => {
+  const listing = await marketplace.createLiveListing();
+  const buyer = await marketplace.createMember({ balanceCents: 4_000 });
+  await launchAs(buyer);
+  await openCheckout(page, listing, [2, 5, 9]);
+  await expect(getControl(page, 'Confirm and pay $15.00')).toBeVisible();
+  // Unanswered polls leave the cached grid showing the spots as held.
+  await page.route('**/spots', () => {});
+  await page.route('**/purchase', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await getControl(page, 'Confirm and pay $15.00').click();
+  await expect(getText(page, "We couldn't confirm your payment")).toBeVisible();
+  await getControl(page, 'Back').click();
+  await getControl(page, 'Continue').click();
+
+  await getControl(page, 'Confirm and pay $15.00').click();
+
+  await expect(getText(page, 'You bought spots 2, 5 and 9. Good luck!')).toBeVisible();
+  expect(await getBalanceCents(marketplace, buyer)).toBe(2_500);
+});
+
 test('a spot sold after its hold expired in Checkout costs nothing', async ({
   page,
   marketplace,

@@ -99,6 +99,21 @@ export const screens: ScreenDefinition[] = [
         responses: mockBalance(12_000),
         prepare: clickControl(/^Buy It Now/),
       },
+      'buy-it-now-unconfirmed': {
+        responses: { ...mockBalance(60_000), 'POST /listings/listing-1/bin': { httpStatus: 504 } },
+        async prepare(page) {
+          await getControl(page, /^Buy It Now/).click();
+          await getControl(page, /^Pay/).click();
+        },
+      },
+      'final-hour': {
+        responses: mockListing({
+          ...withoutEntry,
+          endsAt: '2027-01-10T17:43:00.000Z',
+          photoUrls: ['/media/rookie-card-detail.jpg', ...sampleItem.photoUrls],
+        }),
+      },
+      'self-excluded': { user: buildUser({ selfExcludedUntil: '2027-01-17T17:00:00.000Z' }) },
       draft: {
         responses: mockListing({ ...unpublished, state: 'draft', canEdit: true, photoUrls: [] }),
       },
@@ -150,6 +165,11 @@ export const screens: ScreenDefinition[] = [
         responses: { 'POST /listings/listing-1/holds': SPOTS_TAKEN },
         prepare: clickControl('Spot 2, free'),
       },
+      'no-free-spots': {
+        responses: mockGrid(
+          buildSpotGrid({ soldNumbers: createRange(4, 100), heldNumbers: [1, 2, 3] }),
+        ),
+      },
       'invalid-lucky-dip': { prepare: page => getField(page, 'Lucky dip spots').fill('0') },
       filled: { responses: mockGrid({ listingState: 'filled', soldNumbers: createRange(1, 100) }) },
       closed: { responses: mockGrid({ listingState: 'sold_bin' }) },
@@ -175,6 +195,7 @@ export const screens: ScreenDefinition[] = [
         responses: { [PURCHASE_ROUTE]: SPOTS_TAKEN },
         prepare: clickControl(/^Confirm/),
       },
+      'already-paid': { responses: mockGrid({ activeHolds: [], ownedNumbers: [17, 24, 33] }) },
       unconfirmed: {
         responses: { [PURCHASE_ROUTE]: { httpStatus: 504 } },
         prepare: clickControl(/^Confirm/),

@@ -9,6 +9,12 @@ import { buildListing, buildPage, buildWallet } from '../../__tests__/support/fi
 import { getControl, getField, getText } from '../support/app';
 import type { ScreenDefinition } from '../support/screenStates';
 
+const CATEGORIES_BY_ID = {
+  'home-jersey': 'memorabilia',
+  'finals-tickets': 'tickets',
+  'studio-headphones': 'electronics',
+  'balloon-ride': 'experiences',
+};
 const LISTINGS = [
   ['home-jersey', 'Signed Home Jersey', 800, 44, 50, '2027-01-10T17:43Z'],
   ['finals-tickets', 'Finals Night, 2 Seats', 600, 131, 200, '2027-01-10T20:30Z'],
@@ -24,6 +30,7 @@ const LISTINGS = [
     soldCount,
     spotCount,
     endsAt,
+    category: CATEGORIES_BY_ID[id] ?? 'sports_cards',
     thumbnailUrl: `/media/${id}-list.jpg`,
   }),
 );

@@ -15,6 +15,7 @@ export type CheckoutStatus =
   | 'ready'
   | 'submitted'
   | 'unconfirmed'
+  | 'already_paid'
   | 'spots_taken'
   | 'listing_closed'
   | 'hold_expired'
@@ -43,10 +44,9 @@ export function useCheckout({ listing, grid, wallet, spotNumbers }: CheckoutData
   const [purchaseSpots] = usePurchaseSpotsMutation();
   const [holdSpots] = useHoldSpotsMutation();
   const { enqueueRequest } = useHoldQueue(listingId);
-  const { paymentStatus, submitPayment } = useWalletPayment(purchaseSpots, {
-    listingId,
-    spotNumbers,
-  });
+  const { paymentStatus, submitPayment } = useWalletPayment(() =>
+    purchaseSpots({ listingId, spotNumbers }),
+  );
   const closeCheckout = useCloseCheckout(listingId);
   const phase = useListingPhase(grid.listingState, listing.endsAt);
   const holds = useActiveHolds(grid.activeHolds).filter(hold => spotNumbers.includes(hold.number));
@@ -58,6 +58,10 @@ export function useCheckout({ listing, grid, wallet, spotNumbers }: CheckoutData
     // First, because a payment that went through also ends the holds and lowers the balance.
     if (paymentStatus !== 'unpaid') {
       return paymentStatus;
+    }
+    // A payment sent from an earlier Checkout or another device can complete at any time.
+    if (spotNumbers.some(spotNumber => grid.ownedNumbers.includes(spotNumber))) {
+      return 'already_paid';
     }
     if (error?.code === 'spots_taken') {
       return 'spots_taken';

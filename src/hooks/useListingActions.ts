@@ -6,9 +6,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ButtonProps } from '../components/common';
+import { useCurrentUser } from '../contexts/CurrentUserContext';
 import type { RootStackParamList } from '../navigation/types';
 import type { Listing } from '../types/api';
 import { formatCents } from '../utils/money';
+import { useIsSelfExcluded } from './useIsSelfExcluded';
 import type { ListingPhase } from './useListingPhase';
 
 export type ListingDialogName = 'buyItNow' | 'withdraw';
@@ -25,6 +27,7 @@ export function useListingActions(
   openDialog: (name: ListingDialogName) => void,
 ): ListingActions {
   const navigation = useNavigation();
+  const isSelfExcluded = useIsSelfExcluded(useCurrentUser().selfExcludedUntil);
   const { id: listingId, orderId } = listing;
   const openPicker = (): void => navigation.navigate('SpotPicker', { listingId });
   const openResult = (): void => navigation.navigate('DrawResult', { listingId });
@@ -37,12 +40,14 @@ export function useListingActions(
       primary: {
         label: 'Pick spots',
         icon: LayoutGrid,
+        isDisabled: isSelfExcluded,
         requiresConnection: true,
         onPress: openPicker,
       },
       secondary: {
         caption: 'Buy It Now',
         label: formatCents(listing.binPriceCents),
+        isDisabled: isSelfExcluded,
         requiresConnection: true,
         onPress: () => openDialog('buyItNow'),
       },

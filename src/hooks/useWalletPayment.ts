@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { toApiError } from '../services/apiError';
-import { useIdempotencyKey } from './useIdempotencyKey';
 
 export const UNCONFIRMED_PAYMENT_TEXT = {
   title: "We couldn't confirm your payment",
@@ -15,12 +14,10 @@ interface WalletPayment<Result> {
   submitPayment: () => Promise<Result>;
 }
 
-/** Sends one payment. Every attempt has the same idempotency key, so a retry cannot pay twice. */
-export function useWalletPayment<Input, Result>(
-  sendRequest: (request: Input & { idempotencyKey: string }) => { unwrap: () => Promise<Result> },
-  input: Input,
+/** Tracks one payment. `sendRequest` must be idempotent, because a retry calls it again. */
+export function useWalletPayment<Result>(
+  sendRequest: () => { unwrap: () => Promise<Result> },
 ): WalletPayment<Result> {
-  const { getKey } = useIdempotencyKey();
   const [paymentStatus, setPaymentStatus] = useState<PaymentStatus>('unpaid');
 
   const submitPayment = async (): Promise<Result> => {
@@ -28,7 +25,7 @@ export function useWalletPayment<Input, Result>(
       setPaymentStatus('submitted');
     }
     try {
-      return await sendRequest({ ...input, idempotencyKey: getKey(input) }).unwrap();
+      return await sendRequest().unwrap();
     } catch (error) {
       const { status } = toApiError(error);
       setPaymentStatus(status === null || status >= 500 ? 'unconfirmed' : 'unpaid');

@@ -6,7 +6,7 @@ import {
   buildDrawnListing,
 } from '../../support/buyingFixtures';
 import { mockRoute } from '../../support/mockApi';
-import { pressControl, renderApp } from '../../support/renderApp';
+import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
 
 const TWO_ENTRIES = [
   { spotNumber: 1, purchaseTxnId: 'txn-a', isOwn: false },
@@ -62,6 +62,25 @@ it('exports the entries in the form that was hashed', async () => {
   await pressControl('Export entries');
 
   expect(shareSpy).toHaveBeenCalledWith({ message: '1,txn-a\n2,txn-b\n' });
+});
+
+it('shares a link to the certificate', async () => {
+  const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await renderCertificate();
+
+  await pressControl('Share');
+
+  expect(shareSpy).toHaveBeenCalledWith({
+    message: 'Check this result on Spotlot: spotlot://listings/listing-1/certificate',
+  });
+});
+
+it('opens the listing', async () => {
+  await renderCertificate();
+
+  await pressControl(/Rookie card/);
+
+  expect(getCurrentRoute().name).toBe('ListingDetail');
 });
 
 it("opens the provider's page in the in-app browser", async () => {

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
-import { buildDrawnListing, buildFilledListing } from '../../support/buyingFixtures';
-import { getRequests, mockRoute } from '../../support/mockApi';
+import { buildDrawnListing, buildFilledListing, buildSpotGrid } from '../../support/buyingFixtures';
+import { getRequests, mockRoute, SERVER_ERROR } from '../../support/mockApi';
 import { getCurrentRoute, pressControl, renderApp } from '../../support/renderApp';
+import { GRID_ROUTE, renderSpotPicker } from '../../support/spotPicker';
 
 const LISTING_ROUTE = 'GET /listings/listing-1';
 const SEEN_ROUTE = 'POST /me/entries/listing-1/seen';
@@ -59,6 +60,22 @@ it('explains a listing that was cancelled before its selection', async () => {
   );
 
   expect(await screen.findByText(/closed without a selection/)).toBeOnTheScreen();
+});
+
+it('promises no notification to a member without spots', async () => {
+  await renderResult(buildFilledListing());
+
+  expect(await screen.findByText(/^Every spot is sold/)).not.toHaveTextContent(/notify/);
+});
+
+it('reports a failed load although the listing is cached from before it filled', async () => {
+  await renderSpotPicker();
+  mockRoute(LISTING_ROUTE, SERVER_ERROR);
+  mockRoute(GRID_ROUTE, buildSpotGrid({ listingState: 'filled' }));
+
+  await pressControl('View result');
+
+  expect(await screen.findByText("That didn't load")).toBeOnTheScreen();
 });
 
 describe('reveal', () => {

@@ -158,3 +158,25 @@ it('disables both purchases while offline', async () => {
   expect(screen.getByRole('button', { name: 'Pick spots' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Buy It Now $560.00' })).toBeDisabled();
 });
+
+it('disables both purchases during self-exclusion and says why', async () => {
+  const user = buildUser({ selfExcludedUntil: '2027-01-11T17:00:00.000Z' });
+
+  await renderListing(buildListing(), { user });
+
+  expect(await screen.findByText("You're taking a break")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pick spots' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Buy It Now $560.00' })).toBeDisabled();
+});
+
+it('tells a suspended member why buying is blocked', async () => {
+  await renderListing(buildListing(), { user: buildUser({ suspensionReason: 'Chargebacks.' }) });
+
+  expect(await screen.findByText(/Chargebacks\./)).toBeOnTheScreen();
+});
+
+it('shows the seller the Buy It Now price', async () => {
+  await renderListing(buildOwnListing());
+
+  expect(await screen.findByText('$560.00')).toBeOnTheScreen();
+});

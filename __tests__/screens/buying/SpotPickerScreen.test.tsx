@@ -135,6 +135,12 @@ it('frees a spot whose hold has expired and says so', async () => {
   sendPollResponse(buildSpotGrid());
 });
 
+it('says so when other members hold every unsold spot', async () => {
+  await renderSpotPicker({ soldNumbers: [1, 2, 3, 4, 5, 6, 7, 8], heldNumbers: [9, 10] });
+
+  expect(screen.getByText('Others are holding the last spots')).toBeOnTheScreen();
+});
+
 it('adds the spots that the lucky dip returns', async () => {
   await renderSpotPicker();
   mockRoute(HOLD_ROUTE, { activeHolds: buildHolds([4, 9]) });

@@ -36,6 +36,12 @@ it('shows the spot price, progress and time left on a card', async () => {
   );
 });
 
+it('groups the digits of a spot count', async () => {
+  await renderHome({ endingSoon: [buildListing({ soldCount: 999, spotCount: 1_000 })] });
+
+  expect(await screen.findByText('999/1,000 sold')).toBeOnTheScreen();
+});
+
 it('shows "Ended" on a card whose time has run out', async () => {
   await renderHome({ endingSoon: [buildListing({ endsAt: '2027-01-10T16:59:00.000Z' })] });
 

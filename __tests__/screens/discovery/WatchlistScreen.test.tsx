@@ -22,6 +22,13 @@ it('shows how a closed listing ended', async () => {
   expect(await screen.findByText("Didn't fill")).toBeOnTheScreen();
 });
 
+it('offers no remaining spots on a closed listing', async () => {
+  await renderWatchlist([buildListing({ state: 'ended_unfilled' })]);
+  await screen.findByText('62/100 sold');
+
+  expect(screen.queryByText('38 left')).toBeNull();
+});
+
 it('removes a listing', async () => {
   mockRoute('DELETE /listings/listing-1/watch', () =>
     mockRoute('GET /me/watchlist', buildPage([])),

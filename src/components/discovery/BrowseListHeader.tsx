@@ -30,7 +30,9 @@ export const BrowseListHeader = ({
           <Text aria-live="polite" color="textSecondary">
             {firstPage?.matchCount && formatMatchCount(firstPage.matchCount)}
           </Text>
-          {isStale && <ActivityIndicator aria-label="Updating results" color={colors.primary} />}
+          {isStale && (
+            <ActivityIndicator accessibilityLabel="Updating results" color={colors.primary} />
+          )}
         </Row>
         <SortButton value={filters.sort} onChange={filters.setSort} />
       </Row>

@@ -6,7 +6,8 @@ import { GUTTER, radii, shadows } from '../../config/theme';
 import { createStylesHook, useColors } from '../../hooks/useColors';
 import type { ListingSummary } from '../../types/api';
 import { formatCents } from '../../utils/money';
-import { Badge, Column, HeroCard, Photo, ProgressBar, Row, Text, Touchable } from '../common';
+import { Badge, Column, HeroCard, Photo, Row, Text, Touchable } from '../common';
+import { SoldProgress } from '../listings/SoldProgress';
 import { TimeLeftBadge } from '../listings/TimeLeftBadge';
 
 const MIN_LONG_PRICE_CENTS = 10_000;
@@ -45,7 +46,7 @@ export const FeaturedCard = ({ listing, width }: FeaturedCardProps): JSX.Element
 };
 
 const PriceAndProgress = ({ listing }: { listing: ListingSummary }): JSX.Element => {
-  const { spotPriceCents, soldCount, spotCount } = listing;
+  const { spotPriceCents } = listing;
   return (
     <Column gap={6}>
       <Row gap={6} align="baseline" isWrapping>
@@ -61,15 +62,7 @@ const PriceAndProgress = ({ listing }: { listing: ListingSummary }): JSX.Element
           a spot
         </Text>
       </Row>
-      <ProgressBar ratio={soldCount / spotCount} color="accent" trackColor="heroTrack" />
-      <Row gap={2} justify="space-between" isWrapping>
-        <Text variant="caption" color="onHeroSecondary">
-          {soldCount}/{spotCount} sold
-        </Text>
-        <Text variant="caption" color="onHeroSecondary">
-          {spotCount - soldCount} left
-        </Text>
-      </Row>
+      <SoldProgress listing={listing} isOnHero />
     </Column>
   );
 };
@@ -106,5 +99,5 @@ const useStyles = createStylesHook(colors => ({
     boxShadow: shadows.artwork,
     transform: [{ rotate: '6deg' }],
   },
-  photo: { flex: 1, borderRadius: radii.field },
+  photo: { flex: 1, borderRadius: radii.field, backgroundColor: colors.onHero },
 }));

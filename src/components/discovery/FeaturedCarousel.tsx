@@ -1,9 +1,8 @@
 import { useState, type JSX } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
-import { GUTTER, radii } from '../../config/theme';
-import { createStylesHook } from '../../hooks/useColors';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GUTTER } from '../../config/theme';
 import type { ListingSummary } from '../../types/api';
-import { Row } from '../common';
+import { PageDots } from '../listings/PageDots';
 import { FeaturedCard } from './FeaturedCard';
 
 const CARD_GAP = 12;
@@ -15,7 +14,6 @@ export const FeaturedCarousel = ({
 }: {
   listings: ListingSummary[];
 }): JSX.Element | null => {
-  const styles = useStyles();
   const [currentIndex, setCurrentIndex] = useState(0);
   const hasSeveralCards = listings.length > 1;
   const contentWidth = useWindowDimensions().width - 2 * GUTTER;
@@ -40,31 +38,14 @@ export const FeaturedCarousel = ({
         renderItem={({ item }) => <FeaturedCard listing={item} width={cardWidth} />}
         contentContainerStyle={styles.cards}
       />
-      {hasSeveralCards && (
-        <Row aria-hidden gap={6} style={styles.dots}>
-          {listings.map((listing, index) => (
-            <View
-              key={listing.id}
-              style={[styles.dot, index === currentIndex && styles.currentDot]}
-            />
-          ))}
-        </Row>
-      )}
+      <PageDots pageCount={listings.length} currentIndex={currentIndex} style={styles.dots} />
     </View>
   );
 };
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   // The list clips its content, so the space for the cards' shadows is inside it.
   carousel: { marginTop: -GUTTER },
   cards: { gap: CARD_GAP, padding: GUTTER, paddingBottom: 26 },
-  dots: { position: 'absolute', bottom: 8, alignSelf: 'center', pointerEvents: 'none' },
-  dot: {
-    width: 6,
-    height: 6,
-    borderRadius: radii.full,
-    backgroundColor: colors.primary,
-    opacity: 0.3,
-  },
-  currentDot: { width: 18, opacity: 1 },
-}));
+  dots: { bottom: 8, alignSelf: 'center' },
+});

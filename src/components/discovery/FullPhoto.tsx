@@ -37,7 +37,7 @@ export const FullPhoto = ({ uri, label }: FullPhotoProps): JSX.Element => {
   return (
     <Column isFlexible justify="center">
       {status === 'loading' && (
-        <ActivityIndicator aria-label="Loading photo" size="large" color={colors.onHero} />
+        <ActivityIndicator accessibilityLabel="Loading photo" size="large" color={colors.onHero} />
       )}
       <Image
         accessible

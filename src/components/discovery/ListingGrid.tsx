@@ -1,15 +1,15 @@
 import type { JSX, ReactNode, Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
-import { GUTTER, radii } from '../../config/theme';
+import { GUTTER, MIN_TOUCH_SIZE, radii } from '../../config/theme';
 import type { ListingSummary } from '../../types/api';
 import { PagedList, Row, Skeleton, SkeletonBlock, type PagedQueryState } from '../common';
 import { ListingCard } from '../listings/ListingCard';
 
 const CARD_GAP = 12;
-const PHOTO_HEIGHT = 140;
+const PHOTO_ASPECT_RATIO = 1.24;
 const SKELETON_CARD_COUNT = 6;
-/** With larger text, two columns would cut off most of each title. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+/** Below this `width / fontScale`, two columns would cut off most of each title. */
+const MIN_TWO_COLUMN_WIDTH = 275;
 
 interface ListingGridProps {
   ref?: Ref<FlatList<ListingSummary>>;
@@ -24,8 +24,9 @@ interface ListingGridProps {
 /** An endless grid of listing cards. */
 export const ListingGrid = ({ header, renderAction, ...props }: ListingGridProps): JSX.Element => {
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
   const cardWidth = Math.floor((width - 2 * GUTTER - (columnCount - 1) * CARD_GAP) / columnCount);
+  const photoHeight = Math.round(cardWidth / PHOTO_ASPECT_RATIO);
 
   return (
     <PagedList
@@ -38,8 +39,12 @@ export const ListingGrid = ({ header, renderAction, ...props }: ListingGridProps
       skeleton={<GridSkeleton cardWidth={cardWidth} />}
       renderItem={({ item }) => (
         <Row align="stretch">
-          <ListingCard listing={item} width={cardWidth} photoHeight={PHOTO_HEIGHT} />
-          {renderAction && <View style={styles.action}>{renderAction(item)}</View>}
+          <ListingCard listing={item} width={cardWidth} photoHeight={photoHeight} />
+          {renderAction && (
+            <View style={[styles.action, { top: photoHeight - MIN_TOUCH_SIZE }]}>
+              {renderAction(item)}
+            </View>
+          )}
         </Row>
       )}
       {...props}
@@ -60,5 +65,5 @@ const GridSkeleton = ({ cardWidth }: { cardWidth: number }): JSX.Element => (
 
 const styles = StyleSheet.create({
   row: { gap: CARD_GAP },
-  action: { position: 'absolute', top: PHOTO_HEIGHT - 48, right: 8 },
+  action: { position: 'absolute', right: 8 },
 });

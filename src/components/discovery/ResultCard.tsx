@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { JSX } from 'react';
 import { radii } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
 import type { RecentResult } from '../../types/api';
-import { formatCents } from '../../utils/money';
 import { formatCount, formatHandle } from '../../utils/text';
 import { formatMonthDay } from '../../utils/time';
 import { Card, Column, Divider, Icon, Row, Text, Touchable } from '../common';
@@ -14,23 +12,20 @@ import { ListingRow } from '../listings/ListingRow';
 /** A tap opens the draw's certificate. */
 export const ResultCard = ({ result }: { result: RecentResult }): JSX.Element => {
   const navigation = useNavigation();
-  const { spotCount, spotPriceCents, completedAt } = result;
   return (
     <Touchable onPress={() => navigation.navigate('Certificate', { listingId: result.id })}>
       <Card>
         <ListingRow
           listing={result}
-          subtitle={`${formatMonthDay(completedAt)} · ${formatCount(spotCount, 'spot')} at ${formatCents(spotPriceCents)}`}
+          subtitle={`${formatMonthDay(result.completedAt)} · ${formatCount(result.spotCount, 'spot')}`}
           trailing={<WinningSpot spotNumber={result.winnerSpot} />}
-        >
-          <Text variant="captionStrong" color="accentText" numberOfLines={1}>
-            Winner: {formatHandle(result.winnerHandle)}
-          </Text>
-        </ListingRow>
+        />
         <Divider />
-        <Row gap={6}>
-          <Icon icon={ShieldCheck} size={16} color="success" />
-          <Column isFlexible>
+        <Row gap={4}>
+          <Column gap={2} isFlexible>
+            <Text variant="label" numberOfLines={1}>
+              Winner: {formatHandle(result.winnerHandle)}
+            </Text>
             <Text variant="caption" color="textSecondary">
               Signed by {result.providerName}
             </Text>

@@ -31,7 +31,6 @@ export const SearchField = (props: SearchFieldProps): JSX.Element => {
       // Autocorrect would replace the names of players and card sets.
       autoCorrect={false}
       frameStyle={styles.frame}
-      style={styles.input}
       trailing={
         props.value !== '' && (
           <IconButton
@@ -51,7 +50,7 @@ export const SearchField = (props: SearchFieldProps): JSX.Element => {
 export const SearchButton = ({ onPress }: { onPress: () => void }): JSX.Element => {
   const styles = useStyles();
   return (
-    <Touchable drawnSize={44} onPress={onPress} style={[styles.frame, styles.button]}>
+    <Touchable onPress={onPress} style={[styles.frame, styles.button]}>
       <Icon icon={Search} size={18} color="textSecondary" />
       <Text variant="input" color="textSecondary" numberOfLines={1}>
         {PLACEHOLDER}
@@ -67,6 +66,5 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.button,
     backgroundColor: colors.surfaceMuted,
   },
-  input: { minHeight: 44 },
   button: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 14 },
 }));

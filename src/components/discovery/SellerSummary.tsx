@@ -19,7 +19,13 @@ export const SellerSummary = ({ profile }: { profile: SellerProfile }): JSX.Elem
             <Avatar handle={handle} isLarge />
           </View>
           <Column gap={4} isFlexible>
-            <Text role="heading" variant="title2" color="onHero">
+            <Text
+              role="heading"
+              variant="title3"
+              color="onHero"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {formatHandle(handle)}
             </Text>
             <Text variant="caption" color="onHeroSecondary">
@@ -32,7 +38,7 @@ export const SellerSummary = ({ profile }: { profile: SellerProfile }): JSX.Elem
           isOnHero
           statistics={[
             { label: 'Completed sales', value: formatInteger(completedSaleCount) },
-            { label: 'Orders not shipped', value: formatInteger(unshippedOrderCount) },
+            { label: 'Never shipped', value: formatInteger(unshippedOrderCount) },
           ]}
         />
       </HeroCard>

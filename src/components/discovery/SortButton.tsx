@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef, type JSX } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import type { ListingSort } from '../../types/api';
 import type { Option } from '../../types/option';
 import { OptionSheet, TextButton, type BottomSheetHandle } from '../common';
@@ -22,11 +22,6 @@ export const SortButton = ({ value, onChange }: SortButtonProps): JSX.Element =>
   const sheetRef = useRef<BottomSheetHandle>(null);
   const { label } = SORT_OPTIONS[value];
 
-  const openSheet = (): void => {
-    Keyboard.dismiss();
-    sheetRef.current?.open();
-  };
-
   return (
     <View>
       <TextButton
@@ -34,7 +29,7 @@ export const SortButton = ({ value, onChange }: SortButtonProps): JSX.Element =>
         accessibilityLabel={`Sort by: ${label}`}
         icon={ArrowUpDown}
         trailingIcon={ChevronDown}
-        onPress={openSheet}
+        onPress={() => sheetRef.current?.open()}
       />
       <OptionSheet
         ref={sheetRef}

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { JSX } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -7,7 +9,18 @@ import { useColors } from '../../hooks/useColors';
 import type { Certificate, Listing } from '../../types/api';
 import { formatCount, formatHandle } from '../../utils/text';
 import { formatDateTime } from '../../utils/time';
-import { Badge, Card, Column, DetailRow, Divider, HeroSurface, Row, Text } from '../common';
+import {
+  Badge,
+  Card,
+  Column,
+  DetailRow,
+  Divider,
+  HeroSurface,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '../common';
 import { ListingRow } from '../listings/ListingRow';
 import { CertificateSeal } from './CertificateSeal';
 import { CodeBlock } from './CodeBlock';
@@ -23,10 +36,7 @@ export const CertificateCard = ({ certificate, listing }: CertificateData): JSX.
   <Card gap={0} style={styles.card}>
     <CertificateHeading spotNumber={certificate.randomValue} />
     <Column style={styles.section}>
-      <ListingRow
-        listing={listing}
-        subtitle={`All ${formatCount(listing.spotCount, 'spot')} sold`}
-      />
+      <ListingLink listing={listing} />
       <Divider />
       <DetailRow
         label="Random result"
@@ -69,6 +79,19 @@ const CertificateHeading = ({ spotNumber }: { spotNumber: number }): JSX.Element
         <CertificateSeal spotNumber={spotNumber} size={sealSize} />
       </Row>
     </HeroSurface>
+  );
+};
+
+const ListingLink = ({ listing }: { listing: Listing }): JSX.Element => {
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}>
+      <ListingRow
+        listing={listing}
+        subtitle={`All ${formatCount(listing.spotCount, 'spot')} sold`}
+        trailing={<Icon icon={ChevronRight} color="textSecondary" />}
+      />
+    </Touchable>
   );
 };
 

@@ -5,7 +5,7 @@ import type { JSX } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import type { Listing } from '../../types/api';
-import { Button, Row, Text } from '../common';
+import { Button, Column, Row, Text } from '../common';
 
 export const ResultActions = ({ listing }: { listing: Listing }): JSX.Element => {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export const ResultActions = ({ listing }: { listing: Listing }): JSX.Element =>
     );
   }
   return (
-    <>
+    <Column gap={8}>
       {orderId !== null && (
         <Button
           label="View order"
@@ -38,7 +38,7 @@ export const ResultActions = ({ listing }: { listing: Listing }): JSX.Element =>
         icon={ShieldCheck}
         onPress={() => navigation.navigate('Certificate', { listingId })}
       />
-    </>
+    </Column>
   );
 };
 

@@ -8,7 +8,7 @@ import { Photo } from '../common';
 import { Confetti, Halo, Rays } from './Celebration';
 import { SpotMedal } from './SpotMedal';
 
-const MIN_PHOTO_HEIGHT = 132;
+const MIN_PHOTO_HEIGHT = 116;
 const MAX_PHOTO_HEIGHT = 264;
 /** The height that the rest of the result screen needs. */
 const RESERVED_HEIGHT = 540;
@@ -98,6 +98,6 @@ const useStyles = createStylesHook(colors => ({
     boxShadow: shadows.artwork,
     transform: [{ rotate: '-6deg' }],
   },
-  photo: { borderRadius: radii.card },
-  medal: { position: 'absolute', right: -44, bottom: -14 },
+  photo: { borderRadius: radii.card, backgroundColor: colors.onHero },
+  medal: { position: 'absolute', right: -52, bottom: -14 },
 }));

@@ -16,7 +16,7 @@ export const ResultSummary = ({ listing }: { listing: Listing }): JSX.Element =>
   }, [headline]);
 
   return (
-    <Column gap={20}>
+    <Column gap={16}>
       <Column gap={8}>
         <Text
           role="heading"
@@ -42,10 +42,11 @@ export const ResultSummary = ({ listing }: { listing: Listing }): JSX.Element =>
 
 function describeResult(listing: Listing): { headline: string; message: string } {
   if (listing.state === 'filled') {
+    const isNotified = listing.ownedSpotCount > 0 || listing.isSeller;
+    const progress = 'Every spot is sold, and an independent random service is picking one.';
     return {
       headline: 'Selection pending',
-      message:
-        "Every spot is sold, and an independent random service is picking one. You can leave: we'll notify you.",
+      message: isNotified ? `${progress} You can leave: we'll notify you.` : progress,
     };
   }
   const selection = `An independent random service picked ${listing.isWinner ? 'your spot' : `spot ${listing.winnerSpot}`}.`;

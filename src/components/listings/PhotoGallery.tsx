@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type JSX } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GUTTER } from '../../config/theme';
-import { Badge, HeroSurface, IconCircle, Photo, Text, Touchable } from '../common';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { GUTTER, radii, shadows } from '../../config/theme';
+import { createStylesHook } from '../../hooks/useColors';
+import { HeroSurface, IconCircle, Photo, Text, Touchable } from '../common';
+import { PageDots } from './PageDots';
 
 const DEFAULT_HEIGHT = 280;
 
@@ -22,6 +24,7 @@ export const PhotoGallery = ({
   height = DEFAULT_HEIGHT,
   bottomInset = 0,
 }: PhotoGalleryProps): JSX.Element => {
+  const styles = useStyles();
   const navigation = useNavigation();
   const windowWidth = useWindowDimensions().width;
   const [measuredWidth, setMeasuredWidth] = useState(0);
@@ -59,19 +62,22 @@ export const PhotoGallery = ({
           </Touchable>
         )}
       />
-      {photoUrls.length > 1 && (
-        <View aria-hidden style={[styles.counter, { bottom: bottomInset }]}>
-          <Badge
-            icon={Images}
-            tone="surface"
-            label={`${currentIndex + 1} of ${photoUrls.length}`}
-          />
-        </View>
-      )}
+      <PageDots
+        pageCount={photoUrls.length}
+        currentIndex={currentIndex}
+        style={[styles.dots, { bottom: bottomInset }]}
+      />
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  counter: { position: 'absolute', right: GUTTER, marginBottom: 12, pointerEvents: 'none' },
-});
+const useStyles = createStylesHook(colors => ({
+  dots: {
+    right: GUTTER,
+    marginBottom: 12,
+    padding: 8,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+}));

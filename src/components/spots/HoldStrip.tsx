@@ -1,7 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import type { JSX, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GUTTER, tones } from '../../config/theme';
 import { useColors } from '../../hooks/useColors';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -17,7 +17,7 @@ interface HoldStripProps {
   tone?: 'accent' | 'primary' | 'danger';
   /** Shows a countdown to this time. */
   heldUntil?: string;
-  action?: ReactNode;
+  action?: JSX.Element;
 }
 
 export const HoldStrip = ({
@@ -29,7 +29,7 @@ export const HoldStrip = ({
   const colors = useColors();
   const { fill, content } = tones[tone];
   return (
-    <Row style={[styles.strip, { backgroundColor: colors[fill] }]}>
+    <Row gap={6} style={[styles.strip, { backgroundColor: colors[fill] }]}>
       <Icon icon={tone === 'danger' ? TimerOff : Timer} size={16} color={content} />
       <Text
         aria-live="polite"
@@ -40,7 +40,9 @@ export const HoldStrip = ({
       >
         {message}
       </Text>
-      {action}
+      {action && (
+        <View style={[styles.action, { borderColor: colors.borderStrong }]}>{action}</View>
+      )}
       {heldUntil !== undefined && <HoldCountdown heldUntil={heldUntil} />}
     </Row>
   );
@@ -70,4 +72,5 @@ const HoldCountdown = ({ heldUntil }: { heldUntil: string }): JSX.Element => {
 const styles = StyleSheet.create({
   strip: { minHeight: 36, paddingHorizontal: GUTTER, paddingVertical: 4 },
   message: { flex: 1 },
+  action: { paddingRight: 5, borderRightWidth: StyleSheet.hairlineWidth },
 });

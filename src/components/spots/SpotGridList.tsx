@@ -31,6 +31,7 @@ export const SpotGridList = memo(
         data={rows}
         windowSize={5}
         getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
+        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
         style={styles.list}

@@ -1,10 +1,12 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
+import { GUTTER } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useListingPhase } from '../../hooks/useListingPhase';
 import { useSpotSelection } from '../../hooks/useSpotSelection';
 import type { Listing, SpotGrid } from '../../types/api';
+import { OfflineBanner } from '../common';
 import { SpotGridList } from './SpotGridList';
 import { SpotLegend } from './SpotLegend';
 import { SpotPickerFooter } from './SpotPickerFooter';
@@ -27,6 +29,7 @@ export const SpotPicker = ({ listing, grid, onRefresh }: SpotPickerProps): JSX.E
   }
   return (
     <View style={styles.container}>
+      <OfflineBanner message="Reconnect to pick spots." style={styles.banner} />
       {!isKeyboardVisible && <SpotLegend />}
       <SpotGridList
         spotStates={selection.spotStates}
@@ -40,4 +43,5 @@ export const SpotPicker = ({ listing, grid, onRefresh }: SpotPickerProps): JSX.E
 
 const useStyles = createStylesHook(colors => ({
   container: { flex: 1, backgroundColor: colors.surface },
+  banner: { paddingHorizontal: GUTTER, paddingTop: 12 },
 }));

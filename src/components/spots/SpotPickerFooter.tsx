@@ -35,7 +35,7 @@ export const SpotPickerFooter = ({ listing, selection }: SpotPickerFooterProps):
         onAdd={selection.pickRandomSpots}
       />
       <SelectionStrip selection={selection} />
-      <ActionBar>
+      <ActionBar style={styles.actionBar}>
         <Row>
           <RunningTotal listing={listing} selection={selection} />
           <Button
@@ -58,7 +58,10 @@ const SelectionStrip = ({ selection }: { selection: SpotSelection }): JSX.Elemen
   const expiredNumbers = useExpiredSpotNumbers(activeHolds);
 
   if (pickedNumbers.length === 0 && expiredNumbers.length === 0) {
-    return <HoldStrip tone="primary" message="Tap a free spot to hold it for 5 minutes" />;
+    const hint = spotStates.includes('free')
+      ? 'Tap a free spot to hold it for 5 minutes'
+      : 'Others are holding the last spots';
+    return <HoldStrip tone="primary" message={hint} />;
   }
   return (
     <>
@@ -112,5 +115,7 @@ const RunningTotal = ({ listing, selection }: SpotPickerFooterProps): JSX.Elemen
 };
 
 const styles = StyleSheet.create({
-  continueButton: { minWidth: '44%' },
+  // The hold strip already separates the bar from the grid.
+  actionBar: { borderTopWidth: 0, boxShadow: [] },
+  continueButton: { minWidth: '41%', paddingHorizontal: 12 },
 });

@@ -1,5 +1,12 @@
 import type { JSX } from 'react';
-import { ActionBar, BrowserView, DetailRow, QueryView, Screen } from '../../components/common';
+import {
+  ActionBar,
+  BrowserView,
+  DetailRow,
+  QueryView,
+  Screen,
+  Text,
+} from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
 import type { StackScreenProps } from '../../navigation/types';
 import { useGetCertificateQuery } from '../../services/drawsApi';
@@ -22,6 +29,9 @@ export const CertificateVerificationScreen = ({
               failureMessage="This doesn't affect the result. Try again, or go back for the full certificate."
             />
             <ActionBar>
+              <Text role="heading" variant="overline" color="textSecondary">
+                Compare with the certificate
+              </Text>
               <DetailRow label="Random result" value={String(certificate.randomValue)} />
               <DetailRow label="Serial number" value={String(certificate.serialNumber)} />
               <DetailRow label="Signed by" value={certificate.providerName} />

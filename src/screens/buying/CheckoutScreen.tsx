@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { CheckoutContent } from '../../components/checkout/CheckoutContent';
-import { QueryView, Screen } from '../../components/common';
+import { CardsSkeleton, QueryView, Screen } from '../../components/common';
 import { StackHeader } from '../../components/navigation/Header';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import type { StackScreenProps } from '../../navigation/types';
@@ -8,6 +8,8 @@ import { useGetListingQuery } from '../../services/listingsApi';
 import { useGetSpotGridQuery } from '../../services/spotsApi';
 import { useGetWalletQuery } from '../../services/walletApi';
 import { combineQueries } from '../../utils/combineQueries';
+
+const SKELETON_HEIGHTS = [160, 154, 116, 78];
 
 export const CheckoutScreen = ({ route }: StackScreenProps<'Checkout'>): JSX.Element => {
   const { listingId, spotNumbers } = route.params;
@@ -18,8 +20,9 @@ export const CheckoutScreen = ({ route }: StackScreenProps<'Checkout'>): JSX.Ele
   });
 
   return (
-    <Screen header={<StackHeader title="Checkout" />} offlineMessage="Reconnect to pay.">
-      <QueryView query={query}>
+    <Screen>
+      <StackHeader title="Checkout" />
+      <QueryView query={query} skeleton={<CardsSkeleton heights={SKELETON_HEIGHTS} />}>
         {data => <CheckoutContent {...data} spotNumbers={spotNumbers} />}
       </QueryView>
     </Screen>

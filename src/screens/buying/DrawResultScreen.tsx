@@ -1,18 +1,13 @@
 import Dices from 'lucide-react-native/icons/dices';
 import type { JSX } from 'react';
-import {
-  CardsSkeleton,
-  EmptyState,
-  QueryView,
-  Screen,
-  ScrollContent,
-} from '../../components/common';
+import { ActivityIndicator } from 'react-native';
+import { Column, EmptyState, QueryView, Screen, ScrollContent } from '../../components/common';
+import { ResultBackdrop } from '../../components/draws/ResultBackdrop';
 import { ResultReveal } from '../../components/draws/ResultReveal';
 import { StackHeader } from '../../components/navigation/Header';
+import { useColors } from '../../hooks/useColors';
 import { usePolledListing } from '../../hooks/usePolledListing';
 import type { StackScreenProps } from '../../navigation/types';
-
-const SKELETON_HEIGHTS = [300, 96, 64];
 
 export const DrawResultScreen = ({
   navigation,
@@ -20,35 +15,32 @@ export const DrawResultScreen = ({
 }: StackScreenProps<'DrawResult'>): JSX.Element => {
   const { listingId } = route.params;
   const query = usePolledListing(listingId);
-  const state = query.currentData?.state;
-  const isFull = state === 'filled' || state === 'drawn';
-  // A cached listing can predate the purchase that filled it.
-  const isOutdated = state === 'live' && query.isFetching;
+  // This screen opens only after a listing has filled, so a live one in the cache is out of date.
+  const currentData = query.currentData?.state === 'live' ? undefined : query.currentData;
+  const isFull = currentData?.state === 'filled' || currentData?.state === 'drawn';
+  const isLoading = currentData === undefined && !query.isError;
+  const hasBackdrop = isFull || isLoading;
 
   return (
     <Screen
       header={
-        isFull ? undefined : <StackHeader title="Result" onClose={() => navigation.goBack()} />
+        hasBackdrop ? undefined : <StackHeader title="Result" onClose={() => navigation.goBack()} />
       }
-      hasDarkTop={isFull}
+      hasDarkTop={hasBackdrop}
+      offlineMessage="Reconnect to see the result."
     >
-      <QueryView
-        query={isOutdated ? { ...query, currentData: undefined } : query}
-        skeleton={<CardsSkeleton heights={SKELETON_HEIGHTS} />}
-      >
+      <QueryView query={{ ...query, currentData }} skeleton={<LoadingResult />}>
         {listing =>
           isFull ? (
-            <ResultReveal listing={listing} />
+            <ResultBackdrop>
+              <ResultReveal listing={listing} />
+            </ResultBackdrop>
           ) : (
             <ScrollContent>
               <EmptyState
                 icon={Dices}
                 title="No result"
-                message={
-                  listing.closedAt === null
-                    ? 'A winner is picked once every spot is sold.'
-                    : 'This listing closed without a selection, and every spot was refunded.'
-                }
+                message="This listing closed without a selection, and every spot was refunded."
                 action={{
                   label: 'View listing',
                   onPress: () => navigation.popTo('ListingDetail', { listingId }),
@@ -59,5 +51,16 @@ export const DrawResultScreen = ({
         }
       </QueryView>
     </Screen>
+  );
+};
+
+const LoadingResult = (): JSX.Element => {
+  const colors = useColors();
+  return (
+    <ResultBackdrop>
+      <Column isFlexible justify="center">
+        <ActivityIndicator accessibilityLabel="Loading" size="large" color={colors.accent} />
+      </Column>
+    </ResultBackdrop>
   );
 };

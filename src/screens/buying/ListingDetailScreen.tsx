@@ -1,4 +1,4 @@
-import { useState, type JSX } from 'react';
+import type { JSX } from 'react';
 import { CardsSkeleton, QueryView, Screen } from '../../components/common';
 import { ListingDetail } from '../../components/listings/detail/ListingDetail';
 import { StackHeader } from '../../components/navigation/Header';
@@ -9,22 +9,14 @@ const SKELETON_HEIGHTS = [220, 56, 120, 120];
 
 export const ListingDetailScreen = ({ route }: StackScreenProps<'ListingDetail'>): JSX.Element => {
   const query = usePolledListing(route.params.listingId);
-  const [isOverPhoto, setIsOverPhoto] = useState(true);
   const isLoaded = query.currentData !== undefined;
 
   return (
-    <Screen
-      header={isLoaded ? undefined : <StackHeader title="Listing" />}
-      hasDarkTop={isLoaded && isOverPhoto}
-    >
+    <Screen header={isLoaded ? undefined : <StackHeader title="Listing" />} hasDarkTop={isLoaded}>
       <QueryView query={query} skeleton={<CardsSkeleton heights={SKELETON_HEIGHTS} />}>
         {listing => (
-          <ListingDetail
-            listing={listing}
-            isOverPhoto={isOverPhoto}
-            onOverPhotoChange={setIsOverPhoto}
-            onRefresh={query.refetch}
-          />
+          // A link can change `listingId` while a dialog for the previous listing is open.
+          <ListingDetail key={listing.id} listing={listing} onRefresh={query.refetch} />
         )}
       </QueryView>
     </Screen>

@@ -13,13 +13,15 @@ export const SpotPickerScreen = ({ route }: StackScreenProps<'SpotPicker'>): JSX
   const { listingId } = route.params;
   const listingQuery = useGetListingQuery(listingId);
   const gridQuery = useGetSpotGridQuery(listingId, usePollingOptions());
-  const soldCount = gridQuery.currentData?.soldNumbers.length;
+  const grid = gridQuery.currentData;
+  const hasClosed = grid !== undefined && grid.listingState !== 'live';
 
   return (
-    <Screen
-      header={<SpotPickerHeader listing={listingQuery.currentData} soldCount={soldCount} />}
-      offlineMessage="Reconnect to pick spots."
-    >
+    <Screen>
+      <SpotPickerHeader
+        listing={hasClosed ? undefined : listingQuery.currentData}
+        soldCount={grid?.soldNumbers.length}
+      />
       <QueryView
         query={combineQueries({ listing: listingQuery, grid: gridQuery })}
         skeleton={<SpotGridSkeleton />}

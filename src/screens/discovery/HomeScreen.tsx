@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type JSX } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import {
   ListGroup,
   ListRow,
@@ -32,6 +32,8 @@ const POLLING_INTERVAL_MS = 30 * SECOND_MS;
 
 export const HomeScreen = ({ navigation }: TabScreenProps<'Home'>): JSX.Element => {
   const query = useGetHomeFeedQuery(undefined, usePollingOptions(true, POLLING_INTERVAL_MS));
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   const titleRow = (
     <>
@@ -52,7 +54,7 @@ export const HomeScreen = ({ navigation }: TabScreenProps<'Home'>): JSX.Element 
     <Screen header={header}>
       <QueryView query={query} skeleton={<HomeSkeleton />}>
         {feed => (
-          <ScrollContent onRefresh={query.refetch}>
+          <ScrollContent ref={scrollViewRef} onRefresh={query.refetch}>
             {feed.endingSoon.length > 0 ? <HomeSections feed={feed} /> : <NoListingsState />}
           </ScrollContent>
         )}

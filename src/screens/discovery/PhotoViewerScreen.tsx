@@ -41,8 +41,10 @@ export const PhotoViewerScreen = ({
         />
         <Row justify="space-between" style={[styles.controls, { top: insets.top }]}>
           <IconButton icon={X} label="Close" tone="hero" onPress={() => navigation.goBack()} />
-          <Row aria-live="polite">
-            <Badge label={`${index + 1} of ${photoUrls.length}`} tone="hero" />
+          <Row accessible aria-live="polite">
+            {photoUrls.length > 1 && (
+              <Badge label={`${index + 1} of ${photoUrls.length}`} tone="hero" />
+            )}
           </Row>
           <IconButton
             icon={zoom.isZoomed ? ZoomOut : ZoomIn}

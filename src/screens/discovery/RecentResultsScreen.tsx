@@ -28,7 +28,10 @@ export const RecentResultsScreen = ({
     onPress: () => navigation.navigate('HelpArticle', { article: 'selection' }),
   };
   return (
-    <Screen header={<StackHeader title="Recent results" />} offlineMessage="Showing saved results.">
+    <Screen
+      header={<StackHeader title="Recent results" />}
+      offlineMessage="Reconnect to see the latest."
+    >
       <PagedList
         query={query}
         ListHeaderComponent={hasResults ? <Introduction action={helpAction} /> : undefined}

@@ -11,12 +11,14 @@ import {
 } from '../../services/sellersApi';
 
 export const SellerRatingsScreen = ({ route }: StackScreenProps<'SellerRatings'>): JSX.Element => {
-  const { currentData: profile } = useGetSellerProfileQuery(route.params.userId);
+  const { currentData: profile, refetch: refetchProfile } = useGetSellerProfileQuery(
+    route.params.userId,
+  );
   const query = useListSellerRatingsInfiniteQuery(route.params.userId);
   return (
-    <Screen header={<StackHeader title="Ratings" />} offlineMessage="Showing saved ratings.">
+    <Screen header={<StackHeader title="Ratings" />} offlineMessage="Reconnect to see the latest.">
       <PagedList
-        query={query}
+        query={{ ...query, refetch: () => Promise.all([refetchProfile(), query.refetch()]) }}
         ListHeaderComponent={
           profile && profile.ratingCount > 0 ? <RatingDistribution profile={profile} /> : undefined
         }

@@ -6,7 +6,7 @@ import { ListingGrid } from '../../components/discovery/ListingGrid';
 import { WatchToggle } from '../../components/listings/WatchButton';
 import { StackHeader } from '../../components/navigation/Header';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
-import { useServerTime } from '../../hooks/useServerTime';
+import { useIsSelfExcluded } from '../../hooks/useIsSelfExcluded';
 import type { StackScreenProps } from '../../navigation/types';
 import { useListWatchedListingsInfiniteQuery } from '../../services/watchlistApi';
 import type { ListingSummary } from '../../types/api';
@@ -37,11 +37,7 @@ export const WatchlistScreen = ({ navigation }: StackScreenProps<'Watchlist'>): 
 };
 
 const AlertsNotice = (): JSX.Element => {
-  const { selfExcludedUntil } = useCurrentUser();
-  const isSelfExcluded = useServerTime(
-    nowMs => selfExcludedUntil !== null && nowMs < Date.parse(selfExcludedUntil),
-  );
-  const message = isSelfExcluded
+  const message = useIsSelfExcluded(useCurrentUser().selfExcludedUntil)
     ? "Watchlist notifications are off while you're taking a break."
     : "We'll tell you when a listing is 75% full and when its last hour starts.";
   return <Notice icon={BellRing} message={message} />;

@@ -11,8 +11,10 @@ import { Column, ConfirmDialog, DetailRow, Divider, type ConfirmDialogProps } fr
 
 const CONFIRMATION_TEXT = {
   title: 'Buy it now?',
-  message: 'The item is yours, with no selection. The listing ends and every spot is refunded.',
+  message: 'You get the item outright. The listing ends, and every spot sold is refunded.',
 };
+// "Cancel" would suggest that the payment can still be stopped.
+const UNCONFIRMED_TEXT = { ...UNCONFIRMED_PAYMENT_TEXT, cancelLabel: 'Close' };
 
 interface BuyItNowDialogProps extends Pick<ConfirmDialogProps, 'isVisible' | 'onClose'> {
   listing: Listing;
@@ -23,7 +25,7 @@ export const BuyItNowDialog = ({ listing, ...dialogProps }: BuyItNowDialogProps)
   const navigation = useNavigation();
   const { data: wallet } = useGetWalletQuery(undefined, { skip: !dialogProps.isVisible });
   const [buyItNow] = useBuyItNowMutation();
-  const { paymentStatus, submitPayment } = useWalletPayment(buyItNow, { listingId });
+  const { paymentStatus, submitPayment } = useWalletPayment(() => buyItNow(listingId));
   const isUnconfirmed = paymentStatus === 'unconfirmed';
   // Until the balance has loaded, the server decides whether it is enough.
   const shortfallCents = wallet ? binPriceCents - paidCents - wallet.balanceCents : 0;
@@ -44,27 +46,25 @@ export const BuyItNowDialog = ({ listing, ...dialogProps }: BuyItNowDialogProps)
     <ConfirmDialog
       icon={Zap}
       requiresConnection
-      {...(isUnconfirmed ? UNCONFIRMED_PAYMENT_TEXT : CONFIRMATION_TEXT)}
+      {...(isUnconfirmed ? UNCONFIRMED_TEXT : CONFIRMATION_TEXT)}
       {...(paymentStatus === 'unpaid' && shortfallCents > 0 ? addFundsAction : payAction)}
       {...dialogProps}
     >
-      {!isUnconfirmed && (
+      {isUnconfirmed || !wallet ? (
+        <DetailRow label="Buy It Now price" value={formatCents(binPriceCents)} />
+      ) : (
         <Column gap={8}>
-          <DetailRow label="Buy It Now price" value={formatCents(binPriceCents)} />
+          <DetailRow label="Wallet balance" value={formatCents(wallet.balanceCents)} />
           {paidCents > 0 && (
             <DetailRow
               label="Refund of your spots"
-              value={formatCents(paidCents)}
+              value={`+${formatCents(paidCents)}`}
               valueColor="success"
             />
           )}
-          {wallet && (
-            <>
-              <DetailRow label="Wallet balance" value={formatCents(wallet.balanceCents)} />
-              <Divider />
-              <RemainingBalanceRow shortfallCents={shortfallCents} />
-            </>
-          )}
+          <DetailRow label="Buy It Now price" value={formatCents(-binPriceCents)} />
+          <Divider />
+          <RemainingBalanceRow shortfallCents={shortfallCents} />
         </Column>
       )}
     </ConfirmDialog>

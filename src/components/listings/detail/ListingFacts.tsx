@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Zap from 'lucide-react-native/icons/zap';
 import { useRef, type JSX } from 'react';
 import { getShippingRegionLabel } from '../../../constants/labels';
 import { useCurrentUser } from '../../../contexts/CurrentUserContext';
 import type { Listing } from '../../../types/api';
+import { formatCents } from '../../../utils/money';
 import { formatHandle } from '../../../utils/text';
 import { formatDateTime } from '../../../utils/time';
 import { Avatar, ListGroup, ListRow, RatingSummary, type BottomSheetHandle } from '../../common';
 import { SelectionSheet } from './SelectionSheet';
 
-/** The seller, the event date, how selection works and, for reviewers, their tools. */
 export const ListingFacts = ({ listing }: { listing: Listing }): JSX.Element => {
   const navigation = useNavigation();
   const { isReviewer } = useCurrentUser();
@@ -45,6 +46,14 @@ export const ListingFacts = ({ listing }: { listing: Listing }): JSX.Element => 
           subtitle="Independent, random and certified"
           onPress={() => sheetRef.current?.open()}
         />
+        {/* A buyer sees this price on the Buy It Now button. */}
+        {!listing.canBuy && (
+          <ListRow
+            icon={Zap}
+            title={formatCents(listing.binPriceCents)}
+            subtitle="Buy It Now price"
+          />
+        )}
         {isReviewer && !listing.isSeller && (
           <ListRow
             icon={ClipboardCheck}

@@ -1,14 +1,16 @@
 import Star from 'lucide-react-native/icons/star';
-import type { JSX } from 'react';
-import { useServerTime } from '../../../hooks/useServerTime';
+import type { ComponentProps, JSX } from 'react';
+import { useTimeLeft } from '../../../hooks/useTimeLeft';
 import type { Listing } from '../../../types/api';
 import { formatCents } from '../../../utils/money';
 import { formatOdds } from '../../../utils/spots';
 import { formatCount, formatInteger } from '../../../utils/text';
-import { formatDuration, formatMonthDay } from '../../../utils/time';
+import { formatMonthDay } from '../../../utils/time';
 import { Card, Column, Icon, Row, StatisticRow, Text } from '../../common';
 import { SoldProgressBar } from '../SoldProgress';
 import type { ListingSectionProps } from './types';
+
+type Statistic = ComponentProps<typeof StatisticRow>['statistics'][number];
 
 export const ListingPriceCard = ({ listing, phase }: ListingSectionProps): JSX.Element => {
   const timeStatistic = useTimeStatistic({ listing, phase });
@@ -16,7 +18,11 @@ export const ListingPriceCard = ({ listing, phase }: ListingSectionProps): JSX.E
     <Card>
       <StatisticRow
         statistics={[
-          { label: 'Spot price', value: formatCents(listing.spotPriceCents) },
+          {
+            label: 'Spot price',
+            value: formatCents(listing.spotPriceCents),
+            valueColor: 'primary',
+          },
           { label: 'Total price', value: formatCents(listing.totalPriceCents) },
           timeStatistic,
         ]}
@@ -50,17 +56,12 @@ const SaleProgress = ({ listing }: { listing: Listing }): JSX.Element => (
   </Column>
 );
 
-function useTimeStatistic({ listing, phase }: ListingSectionProps): {
-  label: string;
-  value: string;
-} {
+function useTimeStatistic({ listing, phase }: ListingSectionProps): Statistic {
   const { endsAt, closedAt } = listing;
-  const remainingTime = useServerTime(nowMs =>
-    phase === 'live' && endsAt !== null ? formatDuration(Date.parse(endsAt) - nowMs) : null,
-  );
+  const { text, isFinalHour } = useTimeLeft(endsAt);
 
-  if (remainingTime !== null) {
-    return { label: 'Ends in', value: remainingTime };
+  if (phase === 'live' && text !== null) {
+    return { label: 'Ends in', value: text, valueColor: isFinalHour ? 'danger' : 'text' };
   }
   if (endsAt === null) {
     return { label: 'Runs for', value: formatCount(listing.durationDays, 'day') };

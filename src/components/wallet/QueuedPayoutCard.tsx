@@ -1,23 +1,11 @@
-import Clock from 'lucide-react-native/icons/clock';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { JSX } from 'react';
-import { useServerTime } from '../../hooks/useServerTime';
 import type { QueuedPayout } from '../../types/api';
 import { formatCents } from '../../utils/money';
 import { formatHandle } from '../../utils/text';
-import { formatDate, formatDuration } from '../../utils/time';
-import {
-  Avatar,
-  Badge,
-  Button,
-  Card,
-  Column,
-  Divider,
-  ListRow,
-  Notice,
-  Row,
-  Text,
-} from '../common';
+import { formatDate } from '../../utils/time';
+import { Avatar, Button, Card, Column, Divider, ListRow, Notice, Row, Text } from '../common';
+import { WaitingTimeBadge } from '../review/WaitingTimeBadge';
 
 export type PayoutDecision = 'release' | 'reject';
 
@@ -74,22 +62,19 @@ export const QueuedPayoutCard = ({
   );
 };
 
-const PayoutHeading = ({ payout }: { payout: QueuedPayout }): JSX.Element => {
-  const waitingTime = useServerTime(nowMs => formatDuration(nowMs - Date.parse(payout.createdAt)));
-  return (
-    <Column gap={0}>
-      <Row justify="space-between">
-        <Text variant="overline" color="textSecondary">
-          {KIND_LABELS[payout.kind]}
-        </Text>
-        <Badge icon={Clock} label={`Waiting ${waitingTime}`} />
-      </Row>
-      <Row accessible align="baseline">
-        <Text variant="title1">{formatCents(payout.amountCents)}</Text>
-        <Text variant="label" color="textSecondary">
-          {payout.currency}
-        </Text>
-      </Row>
-    </Column>
-  );
-};
+const PayoutHeading = ({ payout }: { payout: QueuedPayout }): JSX.Element => (
+  <Column gap={0}>
+    <Row justify="space-between">
+      <Text variant="overline" color="textSecondary">
+        {KIND_LABELS[payout.kind]}
+      </Text>
+      <WaitingTimeBadge queuedAt={payout.createdAt} />
+    </Row>
+    <Row accessible align="baseline">
+      <Text variant="title1">{formatCents(payout.amountCents)}</Text>
+      <Text variant="label" color="textSecondary">
+        {payout.currency}
+      </Text>
+    </Row>
+  </Column>
+);

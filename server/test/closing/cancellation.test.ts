@@ -4,6 +4,7 @@ import {
   createFilledListing,
   createLiveListing,
   holdAndPurchaseSpots,
+  holdSpots,
 } from '../support/listings.js';
 import { expectBalancedLedger } from '../support/races.js';
 import { clock, randomSource } from '../support/test-server.js';
@@ -75,6 +76,24 @@ describe('by a reviewer', () => {
     await holdAndPurchaseSpots(await createUser({ balanceCents: 1_000 }), listing, [1]);
 
     await cancelListing(listing.seller, listing).expect(409);
+  });
+
+  it('is refused for a listing on which they bought a spot', async () => {
+    const listing = await createLiveListing();
+    const reviewer = await createReviewer({ balanceCents: 1_000 });
+    await holdAndPurchaseSpots(reviewer, listing, [1]);
+
+    const { body } = await cancelListing(reviewer, listing).expect(403);
+
+    expect(body.code).toBe('conflict_of_interest');
+  });
+
+  it('is accepted for a listing on which they have only an unpaid hold', async () => {
+    const listing = await createLiveListing();
+    const reviewer = await createReviewer();
+    await holdSpots(reviewer, listing, [1]).expect(200);
+
+    await cancelListing(reviewer, listing).expect(200);
   });
 
   it('is refused for a filled listing whose draw has not failed', async () => {

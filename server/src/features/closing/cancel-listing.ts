@@ -11,6 +11,7 @@ import { assertSeller } from '../listings/permissions.js';
 import type { Listing } from '../listings/schemas.js';
 import { createNotifications } from '../notifications/create-notifications.js';
 import { lockListingWallets } from '../refunds/refund-payments.js';
+import { hasEntry } from '../spots/has-entry.js';
 import { recordStaffAction } from '../staff-actions/record-staff-action.js';
 import { closeListing } from './close-listing.js';
 
@@ -57,6 +58,13 @@ async function cancelAsReviewer(
   now: Date,
 ): Promise<void> {
   assertNotSuspended(reviewer);
+  if (await hasEntry(tx, reviewer.id, listingId)) {
+    throw new ApiError(
+      403,
+      'conflict_of_interest',
+      'You bought spots on this listing, so another reviewer has to cancel it.',
+    );
+  }
   if (reason === undefined) {
     throw new InvalidInputError({ reason: 'Enter a reason.' });
   }

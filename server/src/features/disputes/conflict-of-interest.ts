@@ -1,7 +1,6 @@
-import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import type { OrderRow } from '../../db/schema/orders.js';
-import { entries } from '../../db/schema/spots.js';
+import { hasEntry } from '../spots/has-entry.js';
 
 /** Losing spots count too, because cancelling the order would refund them. */
 export async function hasConflictOfInterest(
@@ -12,9 +11,5 @@ export async function hasConflictOfInterest(
   if (reviewerId === order.sellerId || reviewerId === order.buyerId) {
     return true;
   }
-  const entryCount = await db.$count(
-    entries,
-    and(eq(entries.listingId, order.listingId), eq(entries.userId, reviewerId)),
-  );
-  return entryCount > 0;
+  return hasEntry(db, reviewerId, order.listingId);
 }

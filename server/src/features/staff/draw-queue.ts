@@ -1,6 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { runTransaction } from '../../db/database.js';
 import { listings } from '../../db/schema/listings.js';
+import { entries } from '../../db/schema/spots.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { SessionUser } from '../../http/authentication.js';
 import { ApiError } from '../../http/errors.js';
@@ -25,11 +26,13 @@ export async function listFailingDraws(
     .select({
       listing: listingSummaryColumns,
       failureMessage: listings.drawFailureMessage,
+      hasOwnEntry: isNotNull(entries.userId).mapWith(Boolean),
       // `isDrawFailing` excludes nulls in these two columns.
       drawFailedAt: sql`${listings.drawFailedAt}`.mapWith(listings.drawFailedAt),
       nextAttemptAt: sql`${listings.drawDueAt}`.mapWith(listings.drawDueAt),
     })
     .from(listings)
+    .leftJoin(entries, and(eq(entries.listingId, listings.id), eq(entries.userId, reviewer.id)))
     .where(isDrawFailing)
     .orderBy(listings.drawFailedAt, listings.sequence);
 
@@ -39,7 +42,8 @@ export async function listFailingDraws(
     failureMessage: draw.failureMessage,
     nextAttemptAt: draw.nextAttemptAt,
     cancellableAt: computeCancellableAt(draw.drawFailedAt),
-    canCancel: draw.listing.sellerId !== reviewer.id && canCancelFailingDraw(draw, now),
+    canCancel:
+      draw.listing.sellerId !== reviewer.id && !draw.hasOwnEntry && canCancelFailingDraw(draw, now),
   }));
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const countSchema = z.coerce.number().int().positive();
+export const positiveIntegerSchema = z.coerce.number().int().positive();
 
 export const baseUrlSchema = z
   .url({ protocol: /^https?$/ })
@@ -15,9 +15,9 @@ export const appSettingsSchema = z.object({
   SUPPORT_EMAIL: z.email(),
   EMAIL_HASH_KEY: z.string().min(32),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  SIGNUPS_PER_HOUR: countSchema.default(10),
-  PASSWORD_RESETS_PER_HOUR: countSchema.default(5),
-  UPLOADS_PER_HOUR: countSchema.default(300),
+  SIGNUPS_PER_HOUR: positiveIntegerSchema.default(10),
+  PASSWORD_RESETS_PER_HOUR: positiveIntegerSchema.default(5),
+  UPLOADS_PER_HOUR: positiveIntegerSchema.default(300),
 });
 
 export type Config = z.output<typeof appSettingsSchema>;

@@ -14,6 +14,7 @@ import { paymentRoutes } from './features/payments/routes.js';
 import { payoutRoutes } from './features/payouts/routes.js';
 import { protectionRoutes } from './features/protection/routes.js';
 import { reviewRoutes } from './features/review/routes.js';
+import { sellerRoutes } from './features/sellers/routes.js';
 import { spotRoutes } from './features/spots/routes.js';
 import { staffRoutes } from './features/staff/routes.js';
 import { walletRoutes } from './features/wallet/routes.js';
@@ -41,6 +42,7 @@ export const routes: Route[] = [
   ...payoutRoutes,
   ...protectionRoutes,
   ...reviewRoutes,
+  ...sellerRoutes,
   ...staffRoutes,
   ...watchlistRoutes,
   ...webhookRoutes,

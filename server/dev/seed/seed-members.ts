@@ -1,7 +1,7 @@
 import { grantReviewer } from '../../src/features/accounts/grant-reviewer.js';
+import { setSavedAddress } from '../../src/features/accounts/set-saved-address.js';
 import { signUp } from '../../src/features/accounts/sign-up.js';
 import { updateUser } from '../../src/features/accounts/update-user.js';
-import { setSavedAddress } from '../../src/features/orders/set-address.js';
 import { createTopup } from '../../src/features/payments/create-topup.js';
 import { settleTopup } from '../../src/features/payments/settle-topup.js';
 import { getWallet } from '../../src/features/wallet/get-wallet.js';

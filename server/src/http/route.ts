@@ -93,11 +93,8 @@ export function defineRoute<const Definition extends RouteDefinition>(
           : undefined;
 
       const input = { user, idempotencyKey, request, response, ...parsedRequest };
-      sendResult(
-        response,
-        definition,
-        await handler(dependencies, input as RouteInput<Definition>),
-      );
+      const result = await handler(dependencies, input as RouteInput<Definition>);
+      sendResult(response, definition, result);
     },
   };
 }

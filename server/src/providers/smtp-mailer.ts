@@ -1,15 +1,12 @@
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
+import { positiveIntegerSchema } from '../config.js';
 import { SECOND_MS } from '../utils/time.js';
 import type { Mailer } from './mailer.js';
 
 export const smtpSettingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  SMTP_TIMEOUT_MS: z.coerce
-    .number()
-    .int()
-    .positive()
-    .default(20 * SECOND_MS),
+  SMTP_TIMEOUT_MS: positiveIntegerSchema.default(20 * SECOND_MS),
   MAIL_FROM: z.email(),
 });
 

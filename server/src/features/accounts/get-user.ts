@@ -25,9 +25,13 @@ export function toPublicUser(user: Pick<UserRow, keyof typeof publicUserColumns>
   };
 }
 
+export async function getUserRow(db: Queryable, userId: string): Promise<UserRow> {
+  return getSingleRow(await db.select().from(users).where(eq(users.id, userId)));
+}
+
 /** Returns a member's own view of their account. */
 export async function getUser(db: Queryable, userId: string): Promise<User> {
-  const user = getSingleRow(await db.select().from(users).where(eq(users.id, userId)));
+  const user = await getUserRow(db, userId);
   const { handle, email, dob } = user;
   if (handle === null || email === null || dob === null) {
     // The account was deleted after this request was authenticated.

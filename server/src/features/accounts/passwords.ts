@@ -1,11 +1,9 @@
 import { hash, verify } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { getSingleRow } from '../../db/rows.js';
-import { users } from '../../db/schema/accounts.js';
 import { ApiError } from '../../http/errors.js';
 import { consumeRateLimit, resetRateLimit, type RateLimit } from '../../http/rate-limit.js';
 import { MINUTE_MS } from '../../utils/time.js';
+import { getUserRow } from './get-user.js';
 
 const FAILED_PASSWORD_LIMIT = {
   actionName: 'failed attempt',
@@ -42,7 +40,7 @@ export async function confirmPassword(
 ): Promise<void> {
   const rateLimit = { ...FAILED_PASSWORD_LIMIT, subjectKey: userId };
   await consumeRateLimit(db, rateLimit);
-  const { passwordHash } = getSingleRow(await db.select().from(users).where(eq(users.id, userId)));
+  const { passwordHash } = await getUserRow(db, userId);
   if (!(await verifyPassword(passwordHash, password))) {
     const message = 'That password is not correct.';
     throw new ApiError(403, 'wrong_password', message, { password: message });

@@ -1,4 +1,5 @@
 import { defineRoute } from '../../http/route.js';
+import { addressInputSchema } from './address-schema.js';
 import { getUser } from './get-user.js';
 import { passwordRoutes } from './password-routes.js';
 import {
@@ -10,6 +11,7 @@ import {
   userSchema,
 } from './schemas.js';
 import { deleteSession } from './sessions.js';
+import { setSavedAddress } from './set-saved-address.js';
 import { signIn } from './sign-in.js';
 import { signUp } from './sign-up.js';
 import { updateUser } from './update-user.js';
@@ -74,6 +76,18 @@ export const accountRoutes = [
       errorStatuses: [409],
     },
     ({ db }, { user, body }) => updateUser(db, user.id, body),
+  ),
+  defineRoute(
+    {
+      method: 'put',
+      path: '/me/address',
+      operationId: 'setSavedAddress',
+      summary: 'Save the shipping address that is copied onto new orders',
+      access: 'member',
+      body: addressInputSchema,
+      response: userSchema,
+    },
+    (dependencies, { user, body }) => setSavedAddress(dependencies, user.id, body),
   ),
   defineRoute(
     {

@@ -16,7 +16,7 @@ const newPasswordSchema = z
   .min(8, PASSWORD_LENGTH_MESSAGE)
   .max(128, PASSWORD_LENGTH_MESSAGE);
 
-export const currentPasswordSchema = z
+const currentPasswordSchema = z
   .string('Enter your password.')
   .min(1, 'Enter your password.')
   .max(128, PASSWORD_LENGTH_MESSAGE);

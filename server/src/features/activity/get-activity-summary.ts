@@ -5,11 +5,11 @@ import { getSingleRow } from '../../db/rows.js';
 import { listings } from '../../db/schema/listings.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { entries } from '../../db/schema/spots.js';
-import { countOrdersNeedingAction } from '../orders/list-orders.js';
+import { countOrdersNeedingAction } from '../orders/count-orders.js';
 import type { ActivitySummary } from './schemas.js';
 
 /** A badge shows "99+" from here on, so counting further would only slow every poll. */
-const MAX_COUNT = 100;
+const MAX_BADGE_COUNT = 100;
 
 const summaryQuery = definePreparedQuery('select_activity_summary', db => {
   const userId = bindParameter('userId');
@@ -17,7 +17,7 @@ const summaryQuery = definePreparedQuery('select_activity_summary', db => {
     .select({ userId: notifications.userId })
     .from(notifications)
     .where(and(eq(notifications.userId, userId), not(notifications.read)))
-    .limit(MAX_COUNT);
+    .limit(MAX_BADGE_COUNT);
   const latestNotification = db
     .select({ id: notifications.id })
     .from(notifications)
@@ -28,13 +28,13 @@ const summaryQuery = definePreparedQuery('select_activity_summary', db => {
     .select({ id: listings.id })
     .from(listings)
     .where(and(eq(listings.sellerId, userId), eq(listings.state, 'rejected')))
-    .limit(MAX_COUNT);
+    .limit(MAX_BADGE_COUNT);
   const unseenResults = db
     .select({ listingId: entries.listingId })
     .from(entries)
     .where(and(eq(entries.userId, userId), entries.hasUnseenResult))
     .orderBy(desc(eq(entries.status, 'won')), desc(entries.updatedAt))
-    .limit(MAX_COUNT);
+    .limit(MAX_BADGE_COUNT);
 
   return db
     .select({

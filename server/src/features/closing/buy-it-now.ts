@@ -8,7 +8,7 @@ import { createNotifications } from '../notifications/create-notifications.js';
 import { createOrder } from '../orders/create-order.js';
 import { getOrder } from '../orders/get-order.js';
 import type { Order } from '../orders/schemas.js';
-import { lockListingWallets } from '../refunds/refund-payments.js';
+import { lockListingWallets } from '../refunds/lock-listing-wallets.js';
 import { debitWallet } from '../wallet/ledger.js';
 import { closeListing } from './close-listing.js';
 

@@ -10,7 +10,7 @@ import { getListing } from '../listings/get-listing.js';
 import { assertSeller } from '../listings/permissions.js';
 import type { Listing } from '../listings/schemas.js';
 import { createNotifications } from '../notifications/create-notifications.js';
-import { lockListingWallets } from '../refunds/refund-payments.js';
+import { lockListingWallets } from '../refunds/lock-listing-wallets.js';
 import { hasEntry } from '../spots/has-entry.js';
 import { recordStaffAction } from '../staff-actions/record-staff-action.js';
 import { closeListing } from './close-listing.js';

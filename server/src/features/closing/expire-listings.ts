@@ -5,7 +5,7 @@ import { processDueRows } from '../../jobs/process-due-rows.js';
 import { MINUTE_MS } from '../../utils/time.js';
 import { lockListing } from '../listings/find-listing.js';
 import { createNotifications } from '../notifications/create-notifications.js';
-import { lockListingWallets } from '../refunds/refund-payments.js';
+import { lockListingWallets } from '../refunds/lock-listing-wallets.js';
 import { closeListing } from './close-listing.js';
 
 export function expireListings(dependencies: Dependencies): Promise<number> {

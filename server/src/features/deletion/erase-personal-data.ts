@@ -9,10 +9,10 @@ import { orders } from '../../db/schema/orders.js';
 import { payouts } from '../../db/schema/payouts.js';
 import { topupLimits } from '../../db/schema/protection.js';
 import { ratings } from '../../db/schema/ratings.js';
-import { staffActions } from '../../db/schema/staff-actions.js';
 import { watches } from '../../db/schema/watches.js';
 import { deleteUserSessions } from '../accounts/sessions.js';
 import { schedulePhotoDeletion } from '../media/delete-photos.js';
+import { eraseStaffReasons } from '../staff-actions/erase-staff-reasons.js';
 import { matchOwnOrders } from './get-deletion-preview.js';
 
 interface Erasure {
@@ -31,7 +31,7 @@ export async function erasePersonalData(
 ): Promise<void> {
   await anonymizeUser(tx, userId, now);
   await anonymizeOrders(tx, userId);
-  await eraseStaffReasons(tx, userId);
+  await anonymizeStaffActions(tx, userId);
   await anonymizeListings(tx, userId);
   await schedulePhotoDeletion(tx, userId, now);
 
@@ -87,18 +87,14 @@ async function anonymizeOrders(tx: Transaction, userId: string): Promise<void> {
   await tx.update(ratings).set({ comment: null }).where(inArray(ratings.orderId, orderIds));
 }
 
-/** The audit log keeps who did what and when. */
-async function eraseStaffReasons(tx: Transaction, userId: string): Promise<void> {
+async function anonymizeStaffActions(tx: Transaction, userId: string): Promise<void> {
   const subjectIds = unionAll(
     tx.select({ id: users.id }).from(users).where(eq(users.id, userId)),
     tx.select({ id: listings.id }).from(listings).where(eq(listings.sellerId, userId)),
     tx.select({ id: orders.id }).from(orders).where(matchOwnOrders(userId)),
     tx.select({ id: payouts.id }).from(payouts).where(eq(payouts.userId, userId)),
   );
-  await tx
-    .update(staffActions)
-    .set({ reason: null })
-    .where(inArray(staffActions.subjectId, subjectIds));
+  await eraseStaffReasons(tx, subjectIds);
 }
 
 /** Listings that went live stay, with their titles, in their buyers' histories and certificates. */

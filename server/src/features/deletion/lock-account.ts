@@ -4,7 +4,7 @@ import { users } from '../../db/schema/accounts.js';
 import { listings, type ListingRow } from '../../db/schema/listings.js';
 import { ApiError, NotFoundError } from '../../http/errors.js';
 import { lockListing } from '../listings/find-listing.js';
-import { lockListingWallets } from '../refunds/refund-payments.js';
+import { lockListingWallets } from '../refunds/lock-listing-wallets.js';
 
 class ListingsChangedError extends ApiError {
   constructor() {

@@ -1,6 +1,5 @@
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
-import { sellerRoutes } from '../sellers/routes.js';
 import { browseListings } from './browse-listings.js';
 import { getHomeFeed } from './get-home-feed.js';
 import { listRecentResults } from './list-recent-results.js';
@@ -47,5 +46,4 @@ export const discoveryRoutes = [
     },
     ({ db }, { user, query }) => listRecentResults(db, user.currency, query.page),
   ),
-  ...sellerRoutes,
 ];

@@ -4,7 +4,7 @@ import { spots } from '../../db/schema/spots.js';
 import { walletTxns } from '../../db/schema/wallet.js';
 import { computeSha256Hex } from '../../utils/hash.js';
 
-export interface DrawEntry {
+interface DrawEntry {
   spotNumber: number;
   purchaseTxnId: string;
   userId: string;

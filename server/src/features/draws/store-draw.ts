@@ -48,7 +48,7 @@ export function storeDraw({ db, clock }: Dependencies, draw: DrawRow): Promise<v
       .returning({ userId: entries.userId });
     await createNotifications(
       tx,
-      buyers.map(buyer => describeResult(buyer.userId, listing, order)),
+      buyers.map(buyer => buildResultNotification(buyer.userId, listing, order)),
       now,
     );
   });
@@ -67,7 +67,11 @@ async function findSpotOwnerId(
   return getSingleRow(soldSpots).userId;
 }
 
-function describeResult(userId: string, listing: ListingRow, order: OrderRow): NewNotification {
+function buildResultNotification(
+  userId: string,
+  listing: ListingRow,
+  order: OrderRow,
+): NewNotification {
   const { id: listingId, title, winnerSpot } = listing;
   if (userId === order.buyerId) {
     return {

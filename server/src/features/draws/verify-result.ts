@@ -7,7 +7,7 @@ import { addMilliseconds, MINUTE_MS } from '../../utils/time.js';
 
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 
-interface Expectation extends SignedIntegerRequest {
+interface ExpectedRequest extends SignedIntegerRequest {
   publicKey: KeyObject;
   filledAt: Date;
 }
@@ -15,7 +15,7 @@ interface Expectation extends SignedIntegerRequest {
 /** Throws unless `result` is the provider's signed answer to exactly the expected request. */
 export function verifyResult(
   result: SignedResult,
-  { publicKey, ticketId, max, userData, filledAt }: Expectation,
+  { publicKey, ticketId, max, userData, filledAt }: ExpectedRequest,
 ): Pick<DrawRow, 'randomValue' | 'serialNumber' | 'completedAt'> {
   if (!isSignatureValid(result, publicKey)) {
     throw new Error(`The signature for ticket ${ticketId} does not match the public key`);

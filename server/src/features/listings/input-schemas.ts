@@ -38,6 +38,7 @@ export const listingInputSchema = z
     shippingRegion: shippingRegionSchema,
     eventStartsAt: z.iso
       .datetime({ offset: true, error: EVENT_TIME_MESSAGE })
+      // Only the years 2000 to 2999: PostgreSQL refuses some that ISO 8601 allows.
       .refine(text => text.startsWith('2'), EVENT_TIME_MESSAGE)
       .transform(text => new Date(text))
       .nullish(),

@@ -1,7 +1,7 @@
 const EARNINGS_PERCENT = 87;
 const PROCESSING_FEE_PERCENT = 3;
 
-export interface FeeBreakdown {
+interface FeeBreakdown {
   priceCents: number;
   platformFeeCents: number;
   processingFeeCents: number;

@@ -4,14 +4,13 @@ import { runIdempotentTransaction, type IdempotencyKey } from '../../db/idempote
 import { getSingleRow } from '../../db/rows.js';
 import { listings, type ListingRow } from '../../db/schema/listings.js';
 import { notifications } from '../../db/schema/notifications.js';
-import { staffActions } from '../../db/schema/staff-actions.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { SessionUser } from '../../http/authentication.js';
-import { UnauthenticatedError } from '../../http/errors.js';
 import { assertNotSuspended } from '../accounts/restrictions.js';
 import { assertOwnPhotos } from '../media/assert-own-photos.js';
 import { releasePhotos } from '../media/delete-photos.js';
-import { lockWallet } from '../wallet/lock-wallets.js';
+import { eraseStaffReasons } from '../staff-actions/erase-staff-reasons.js';
+import { lockOpenWallet } from '../wallet/lock-wallets.js';
 import { assertValidPricing } from './estimate-earnings.js';
 import { assertEventCategory } from './event-rules.js';
 import { lockListing } from './find-listing.js';
@@ -36,9 +35,7 @@ export async function createDraft(
 ): Promise<Listing> {
   const { id } = await runIdempotentTransaction(dependencies.db, idempotencyKey, async tx => {
     // Account deletion holds this lock, so no draft is added to an account that is being deleted.
-    if ((await lockWallet(tx, seller.id)).closedAt !== null) {
-      throw new UnauthenticatedError();
-    }
+    await lockOpenWallet(tx, seller.id);
     await assertValidDraft(tx, seller, input);
     const draft = {
       ...input,
@@ -89,10 +86,7 @@ export function deleteDraft(
       .set({ listingId: null })
       .where(and(eq(notifications.userId, seller.id), eq(notifications.listingId, listingId)));
     // A reason can name the seller, and their data deletion finds reasons only through the listing.
-    await tx
-      .update(staffActions)
-      .set({ reason: null })
-      .where(eq(staffActions.subjectId, listingId));
+    await eraseStaffReasons(tx, [listingId]);
     await releasePhotos(tx, listing.photoUrls, clock.getCurrentTime());
   });
 }

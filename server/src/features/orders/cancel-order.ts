@@ -1,6 +1,7 @@
 import type { Transaction } from '../../db/database.js';
 import type { OrderCancelReason } from '../../db/schema/orders.js';
-import { lockListingWallets, refundPayments } from '../refunds/refund-payments.js';
+import { lockListingWallets } from '../refunds/lock-listing-wallets.js';
+import { refundPayments } from '../refunds/refund-payments.js';
 import { changePendingEarnings } from '../wallet/ledger.js';
 import { notifyParties } from './notify-parties.js';
 import type { OrderRecord } from './order-records.js';

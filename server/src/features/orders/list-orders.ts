@@ -1,14 +1,11 @@
-import { and, desc, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
-import type { Queryable } from '../../db/database.js';
-import { bindParameter, definePreparedQuery } from '../../db/prepared-query.js';
-import { getSingleRow } from '../../db/rows.js';
+import { desc, eq } from 'drizzle-orm';
 import { orders } from '../../db/schema/orders.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { SessionUser } from '../../http/authentication.js';
 import { fetchPage, type Page } from '../../http/pagination.js';
 import { toOrder } from './get-order.js';
 import { findOrderRecords } from './order-records.js';
-import type { Order, OrderCounts, OrderParty } from './schemas.js';
+import type { Order, OrderParty } from './schemas.js';
 
 interface OrderListInput {
   /** The member themselves, or a reviewer. */
@@ -17,28 +14,6 @@ interface OrderListInput {
   role: OrderParty;
   page: number;
 }
-
-const isOpen = isNull(orders.closedAt);
-const needsAddress = and(
-  eq(orders.buyerId, bindParameter('userId')),
-  isOpen,
-  isNull(orders.addressProvidedAt),
-);
-const isReadyToShip = and(
-  eq(orders.sellerId, bindParameter('userId')),
-  eq(orders.status, 'awaiting_shipment'),
-  isNotNull(orders.addressProvidedAt),
-);
-
-const orderCountsQuery = definePreparedQuery('select_order_counts', db =>
-  db
-    .select({
-      needsAddressCount: sql`count(*) filter (where ${needsAddress})`.mapWith(Number),
-      readyToShipCount: sql`count(*) filter (where ${isReadyToShip})`.mapWith(Number),
-    })
-    .from(orders)
-    .where(or(needsAddress, isReadyToShip)),
-);
 
 /** Open orders come first, newest first, followed by the most recently closed. */
 export async function listOrders(
@@ -63,13 +38,4 @@ export async function loadOrderPage(
   const records = await findOrderRecords(db, orderIds);
   const now = clock.getCurrentTime();
   return { items: records.map(record => toOrder(record, viewer, now)), nextPage };
-}
-
-export async function getOrderCounts(db: Queryable, userId: string): Promise<OrderCounts> {
-  return getSingleRow(await orderCountsQuery(db).execute({ userId }));
-}
-
-export async function countOrdersNeedingAction(db: Queryable, userId: string): Promise<number> {
-  const { needsAddressCount, readyToShipCount } = await getOrderCounts(db, userId);
-  return needsAddressCount + readyToShipCount;
 }

@@ -22,7 +22,7 @@ export function processOrderDeadlines(dependencies: Dependencies): Promise<numbe
   });
 }
 
-/** When several deadlines have passed, the last one in the order's life covers the earlier ones. */
+/** When several deadlines have passed, applies only the last, which supersedes the others. */
 async function applyDueDeadline(tx: Transaction, record: OrderRecord, now: Date): Promise<void> {
   const { autoDeliversAt, releasesAt, cancelsAt, remindsAt } = computeDeadlines(record);
   if (hasPassed(autoDeliversAt, now)) {

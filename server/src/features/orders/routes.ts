@@ -1,11 +1,10 @@
 import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
-import { addressInputSchema } from '../accounts/address-schema.js';
-import { userSchema } from '../accounts/schemas.js';
+import { getOrderCounts } from './count-orders.js';
 import { deliverOrder } from './deliver-order.js';
 import { getOrder } from './get-order.js';
-import { getOrderCounts, listOrders } from './list-orders.js';
+import { listOrders } from './list-orders.js';
 import { rateSeller } from './rate-seller.js';
 import {
   orderAddressInputSchema,
@@ -15,7 +14,7 @@ import {
   ratingInputSchema,
   shipmentInputSchema,
 } from './schemas.js';
-import { setOrderAddress, setSavedAddress } from './set-address.js';
+import { setOrderAddress } from './set-address.js';
 import { shipOrder } from './ship-order.js';
 
 export const orderRoutes = [
@@ -54,18 +53,6 @@ export const orderRoutes = [
       response: orderSchema,
     },
     (dependencies, { user, params }) => getOrder(dependencies, user, params.id),
-  ),
-  defineRoute(
-    {
-      method: 'put',
-      path: '/me/address',
-      operationId: 'setSavedAddress',
-      summary: 'Save the shipping address that is copied onto new orders',
-      access: 'member',
-      body: addressInputSchema,
-      response: userSchema,
-    },
-    (dependencies, { user, body }) => setSavedAddress(dependencies, user.id, body),
   ),
   defineRoute(
     {

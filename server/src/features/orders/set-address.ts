@@ -1,14 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, isNull } from 'drizzle-orm';
-import { users, type Address } from '../../db/schema/accounts.js';
+import { eq } from 'drizzle-orm';
 import { orders, type OrderRow } from '../../db/schema/orders.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { SessionUser } from '../../http/authentication.js';
 import { InvalidInputError } from '../../http/errors.js';
 import { parseInput } from '../../http/validation.js';
 import { addressInputSchema } from '../accounts/address-schema.js';
-import { getUser } from '../accounts/get-user.js';
-import type { User } from '../accounts/schemas.js';
 import { changeOrder } from './change-order.js';
 import { getOrder } from './get-order.js';
 import { notifyParties } from './notify-parties.js';
@@ -24,19 +21,6 @@ interface AddressChange {
   buyer: SessionUser;
   orderId: string;
   input: OrderAddressInput;
-}
-
-/** The address that is copied onto the member's future orders. Existing orders keep theirs. */
-export async function setSavedAddress(
-  { db }: Dependencies,
-  userId: string,
-  address: Address,
-): Promise<User> {
-  await db
-    .update(users)
-    .set({ address })
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)));
-  return getUser(db, userId);
 }
 
 export async function setOrderAddress(

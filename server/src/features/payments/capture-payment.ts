@@ -1,10 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.js';
-import { getSingleRow } from '../../db/rows.js';
-import { users } from '../../db/schema/accounts.js';
 import { topups } from '../../db/schema/payments.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PaymentState } from '../../providers/payment-provider.js';
+import { getUserRow } from '../accounts/get-user.js';
 import { isSelfExcluded } from '../accounts/restrictions.js';
 import { failTopup } from './fail-topup.js';
 import type { TopupRecord } from './find-topup.js';
@@ -52,7 +51,7 @@ function beginCapture({ db, clock }: Dependencies, topup: TopupRecord): Promise<
 
 /** A suspension or self-exclusion can begin while the payment page is open. */
 async function isMemberRestricted(tx: Transaction, userId: string, now: Date): Promise<boolean> {
-  const user = getSingleRow(await tx.select().from(users).where(eq(users.id, userId)));
+  const user = await getUserRow(tx, userId);
   return user.suspensionReason !== null || isSelfExcluded(user, now);
 }
 

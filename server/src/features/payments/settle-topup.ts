@@ -4,9 +4,10 @@ import { topups } from '../../db/schema/payments.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PaymentReversal, PaymentState } from '../../providers/payment-provider.js';
 import { captureIfApproved } from './capture-payment.js';
-import { applyCapture, reverseCredit } from './credit-topup.js';
+import { applyCapture } from './credit-topup.js';
 import { failTopup } from './fail-topup.js';
 import { findTopup, type TopupRecord } from './find-topup.js';
+import { reverseCredit } from './reverse-credit.js';
 import { updateTopup } from './update-topup.js';
 
 /**

@@ -1,11 +1,11 @@
-import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
 import { payouts } from '../../db/schema/payouts.js';
-import { staffActions } from '../../db/schema/staff-actions.js';
 import { wallets, walletTxns, type WalletRow } from '../../db/schema/wallet.js';
 import type { Dependencies } from '../../dependencies.js';
 import { addMilliseconds, MINUTE_MS } from '../../utils/time.js';
+import { eraseStaffReasons } from '../staff-actions/erase-staff-reasons.js';
 import { createPayout } from './create-payout.js';
 
 /** PayPal's limit for one payout. A larger balance leaves in several. */
@@ -90,10 +90,7 @@ async function eraseDestinations(tx: Transaction, userId: string): Promise<void>
   await tx.update(payouts).set({ email: null }).where(eq(payouts.userId, userId));
   // A reviewer's reason for a rejection can quote the destination.
   const payoutIds = tx.select({ id: payouts.id }).from(payouts).where(eq(payouts.userId, userId));
-  await tx
-    .update(staffActions)
-    .set({ reason: null })
-    .where(inArray(staffActions.subjectId, payoutIds));
+  await eraseStaffReasons(tx, payoutIds);
   await tx
     .update(walletTxns)
     .set({ failureMessage: null })

@@ -1,11 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../db/database.js';
-import { getSingleRow } from '../../db/rows.js';
-import { users } from '../../db/schema/accounts.js';
 import { payouts } from '../../db/schema/payouts.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/errors.js';
 import { addMilliseconds, DAY_MS } from '../../utils/time.js';
+import { getUserRow } from '../accounts/get-user.js';
 import { recordStaffAction } from '../staff-actions/record-staff-action.js';
 import { setClosingDueAt } from './close-wallet.js';
 import { lockPayout, type PayoutRecord } from './find-payout.js';
@@ -79,9 +78,7 @@ async function assertReleasable(
   tx: Transaction,
   { userId, email, wallet }: PayoutRecord,
 ): Promise<void> {
-  const { suspensionReason } = getSingleRow(
-    await tx.select().from(users).where(eq(users.id, userId)),
-  );
+  const { suspensionReason } = await getUserRow(tx, userId);
   const blockedReason = findReleaseBlocker({ ...wallet, email, suspensionReason });
   if (blockedReason !== null) {
     throw new ApiError(409, 'payout_blocked', blockedReason);

@@ -5,7 +5,7 @@ import { walletTxns, type WalletTxnType } from '../../db/schema/wallet.js';
 import { addMilliseconds, DAY_MS } from '../../utils/time.js';
 import type { SpendingLimits } from './schemas.js';
 
-const WINDOW_MS = 30 * DAY_MS;
+const TOTALS_WINDOW_MS = 30 * DAY_MS;
 
 type RecentTotals = Pick<SpendingLimits, 'topupCents' | 'spentCents' | 'refundedCents'>;
 
@@ -25,7 +25,7 @@ export async function sumRecentTransactions(
     .where(
       and(
         eq(walletTxns.userId, userId),
-        gt(walletTxns.createdAt, addMilliseconds(now, -WINDOW_MS)),
+        gt(walletTxns.createdAt, addMilliseconds(now, -TOTALS_WINDOW_MS)),
         ne(walletTxns.status, 'failed'),
       ),
     );

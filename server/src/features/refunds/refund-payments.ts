@@ -1,13 +1,11 @@
 import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../../db/database.js';
-import type { ListingRow } from '../../db/schema/listings.js';
 import { entries } from '../../db/schema/spots.js';
-import { walletTxns, type WalletRow } from '../../db/schema/wallet.js';
+import { walletTxns } from '../../db/schema/wallet.js';
 import { formatCents } from '../../utils/format.js';
 import { createNotifications } from '../notifications/create-notifications.js';
 import { postLedgerEntries } from '../wallet/ledger.js';
-import { lockWallets } from '../wallet/lock-wallets.js';
 
 interface Payment {
   id: string;
@@ -23,27 +21,6 @@ interface RefundInput {
 }
 
 const refunds = alias(walletTxns, 'refunds');
-
-/**
- * Locks the wallets of the listings' sellers and payers and of `otherUserIds` in one statement.
- * The caller holds the exclusive lock of each listing, so no payer can be added meanwhile.
- */
-export async function lockListingWallets(
-  tx: Transaction,
-  lockedListings: Pick<ListingRow, 'id' | 'sellerId'>[],
-  otherUserIds: string[] = [],
-): Promise<WalletRow[]> {
-  const listingIds = lockedListings.map(listing => listing.id);
-  const payers = await tx
-    .selectDistinct({ userId: walletTxns.userId })
-    .from(walletTxns)
-    .where(inArray(walletTxns.listingId, listingIds));
-  return lockWallets(tx, [
-    ...payers.map(payer => payer.userId),
-    ...lockedListings.map(listing => listing.sellerId),
-    ...otherUserIds,
-  ]);
-}
 
 /**
  * Returns every payment on the listing that has no refund yet, and notifies the payers, in a fixed

@@ -6,11 +6,9 @@ import { fetchPage, mapPage, type Page } from '../../http/pagination.js';
 import { buildLiveCondition } from '../discovery/live-listings.js';
 import { listingSummaryColumns, toListingSummary } from '../listings/listing-summary.js';
 import type { ListingSummary } from '../listings/schemas.js';
-import { findSeller } from './find-seller.js';
 
 interface SellerListingsQuery {
   sellerId: string;
-  /** The viewer's currency. */
   currency: Currency;
   page: number;
 }
@@ -19,12 +17,11 @@ export async function listSellerListings(
   { db, clock }: Dependencies,
   { sellerId, currency, page }: SellerListingsQuery,
 ): Promise<Page<ListingSummary>> {
-  const seller = await findSeller(db, sellerId);
   const now = clock.getCurrentTime();
   const liveListings = db
     .select(listingSummaryColumns)
     .from(listings)
-    .where(and(eq(listings.sellerId, seller.id), buildLiveCondition({ currency, now })))
+    .where(and(eq(listings.sellerId, sellerId), buildLiveCondition({ currency, now })))
     .orderBy(desc(listings.sequence));
   return mapPage(await fetchPage(liveListings, page), toListingSummary);
 }

@@ -46,7 +46,9 @@ export const sellerRoutes = [
       query: pageQuerySchema,
       response: createPageSchema(listingSummarySchema),
     },
-    (dependencies, { user, params, query }) =>
-      listSellerListings(dependencies, { sellerId: params.id, currency: user.currency, ...query }),
+    async (dependencies, { user, params, query }) => {
+      const { id: sellerId } = await findSeller(dependencies.db, params.id);
+      return listSellerListings(dependencies, { sellerId, currency: user.currency, ...query });
+    },
   ),
 ];

@@ -9,7 +9,7 @@ import { MINUTE_MS } from '../../utils/time.js';
 const MAX_HOLDING_DURATION_MS = 15 * MINUTE_MS;
 const COOLDOWN_MS = 5 * MINUTE_MS;
 
-export type HoldScope = { listingId: string; userId: string; now: Date };
+type HoldScope = { listingId: string; userId: string; now: Date };
 
 const isSamePeriod = and(
   eq(holdPeriods.listingId, bindParameter('listingId')),

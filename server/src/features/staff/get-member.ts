@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
 import type { SessionUser } from '../../http/authentication.js';
 import { toPublicUser } from '../accounts/get-user.js';
+import { isSelfExcluded } from '../accounts/restrictions.js';
 import { getSellerHistory } from '../orders/seller-history.js';
 import { getWallet } from '../wallet/get-wallet.js';
 import { findMember } from './find-member.js';
@@ -15,7 +16,6 @@ export async function getMember(
   const { db, clock } = dependencies;
   const member = await findMember(db, memberId);
   const { country, isReviewer, suspensionReason, selfExcludedUntil } = member;
-  const isSelfExcluded = selfExcludedUntil !== null && clock.getCurrentTime() < selfExcludedUntil;
   return {
     ...toPublicUser(member),
     ...(await getSellerHistory(db, memberId)),
@@ -24,7 +24,7 @@ export async function getMember(
     country,
     isReviewer,
     suspensionReason,
-    selfExcludedUntil: isSelfExcluded ? selfExcludedUntil : null,
+    selfExcludedUntil: isSelfExcluded(member, clock.getCurrentTime()) ? selfExcludedUntil : null,
     canSuspend: suspensionReason === null && member.deletedAt === null && memberId !== reviewer.id,
     canReinstate: suspensionReason !== null,
   };

@@ -19,7 +19,7 @@ export interface LedgerEntry {
   createdAt: Date;
 }
 
-export interface PostedEntry {
+interface PostedEntry {
   id: string;
   balanceAfterCents: number;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { baseUrlSchema } from '../../config.js';
+import { baseUrlSchema, positiveIntegerSchema } from '../../config.js';
 import { SECOND_MS } from '../../utils/time.js';
 
 export const paypalSettingsSchema = z.object({
@@ -7,11 +7,7 @@ export const paypalSettingsSchema = z.object({
   PAYPAL_CLIENT_ID: z.string().min(1),
   PAYPAL_CLIENT_SECRET: z.string().min(1),
   PAYPAL_WEBHOOK_ID: z.string().min(1),
-  PAYPAL_TIMEOUT_MS: z.coerce
-    .number()
-    .int()
-    .positive()
-    .default(10 * SECOND_MS),
+  PAYPAL_TIMEOUT_MS: positiveIntegerSchema.default(10 * SECOND_MS),
 });
 
 export type PayPalSettings = z.output<typeof paypalSettingsSchema>;

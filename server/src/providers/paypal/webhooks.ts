@@ -59,6 +59,7 @@ async function verifySignature(
   try {
     const body = await client.sendRequest('/v1/notifications/verify-webhook-signature', {
       method: 'POST',
+      // `rawBody` is embedded as text, because the signature covers its exact bytes.
       body: `${fieldsJson.slice(0, -1)},"webhook_event":${rawBody}}`,
     });
     return verificationSchema.parse(body).verification_status === 'SUCCESS';

@@ -1,6 +1,6 @@
 import { createPublicKey } from 'node:crypto';
 import { z } from 'zod';
-import { baseUrlSchema } from '../../config.js';
+import { baseUrlSchema, positiveIntegerSchema } from '../../config.js';
 import { MINUTE_MS } from '../../utils/time.js';
 
 /** licenseData is part of the signed text, which must fit in the verification URL. */
@@ -33,11 +33,7 @@ export const randomOrgSettingsSchema = z.object({
   RANDOM_ORG_API_KEY: z.string(),
   RANDOM_ORG_PUBLIC_KEY: publicKeySchema,
   RANDOM_ORG_LICENSE_DATA: licenseDataSchema.optional(),
-  RANDOM_ORG_TIMEOUT_MS: z.coerce
-    .number()
-    .int()
-    .positive()
-    .default(2 * MINUTE_MS),
+  RANDOM_ORG_TIMEOUT_MS: positiveIntegerSchema.default(2 * MINUTE_MS),
 });
 
 export type RandomOrgSettings = z.output<typeof randomOrgSettingsSchema>;

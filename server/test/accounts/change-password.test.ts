@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 import { users } from '../../src/db/schema/accounts.js';
 import { signIn } from '../support/accounts.js';
-import { raceOnLock } from '../support/races.js';
+import { PASSWORD } from '../support/inputs.js';
+import { getStatuses, raceOnLock } from '../support/races.js';
 import { createClient } from '../support/test-server.js';
-import { createUser, PASSWORD } from '../support/users.js';
+import { createUser } from '../support/users.js';
 
 const NEW_PASSWORD = 'new-password';
 
@@ -67,5 +68,5 @@ it('accepts one of two concurrent changes from different sessions', async () => 
     clients.map(client => () => changePassword(client)),
   );
 
-  expect(responses.map(response => response.status)).toEqual([204, 401]);
+  expect(getStatuses(responses)).toEqual([204, 401]);
 });

@@ -7,9 +7,10 @@ import {
   requestPasswordReset,
   signIn,
 } from '../support/accounts.js';
-import { raceOnLock } from '../support/races.js';
+import { PASSWORD } from '../support/inputs.js';
+import { getStatuses, raceOnLock } from '../support/races.js';
 import { clock, createClient, db, dependencies, mailer } from '../support/test-server.js';
-import { createUser, PASSWORD } from '../support/users.js';
+import { createUser } from '../support/users.js';
 
 const NEW_PASSWORD = 'new-password';
 
@@ -200,6 +201,6 @@ describe('under concurrency', () => {
       [() => confirmReset(user, code), () => confirmReset(user, code)],
     );
 
-    expect(responses.map(response => response.status)).toEqual([204, 400]);
+    expect(getStatuses(responses)).toEqual([204, 400]);
   });
 });

@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import { sessions } from '../../src/db/schema/accounts.js';
 import { failSignIns, signIn } from '../support/accounts.js';
+import { PASSWORD } from '../support/inputs.js';
 import { clock, db } from '../support/test-server.js';
-import { createUser, PASSWORD } from '../support/users.js';
+import { createUser } from '../support/users.js';
 
 it('signs in with an email typed with spaces and capitals', async () => {
   const user = await createUser({ email: 'sam@example.com' });

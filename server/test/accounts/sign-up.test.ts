@@ -1,15 +1,13 @@
 import { expect, it } from 'vitest';
 import { users } from '../../src/db/schema/accounts.js';
-import { clock, createClient, db, dependencies } from '../support/test-server.js';
-import { buildSignUpInput, createUser, getJson } from '../support/users.js';
+import { signUp } from '../support/accounts.js';
+import { clock, db, dependencies } from '../support/test-server.js';
+import { createUser, getJson } from '../support/users.js';
 
 const ELIGIBILITY_ERROR = {
   code: 'not_eligible',
   message: 'Must be 18+ and live in Canada or the US.',
 };
-
-const signUp = (overrides = {}) =>
-  createClient().post('/auth/signup').send(buildSignUpInput(overrides));
 
 it('starts a new account with an empty wallet', async () => {
   const user = await createUser();

@@ -1,14 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { expireListings } from '../../src/features/closing/expire-listings.js';
-import { runDueDraws } from '../../src/features/draws/run-draws.js';
 import {
   createFilledListing,
   createLiveListing,
-  createRange,
+  drawBetweenTwoBuyers,
   holdAndPurchaseSpots,
   holdSpots,
 } from '../support/listings.js';
-import { clock, dependencies, randomSource } from '../support/test-server.js';
+import { clock, dependencies } from '../support/test-server.js';
 import { createUser, getJson } from '../support/users.js';
 
 async function listEntries(user, status: string) {
@@ -59,31 +58,22 @@ describe('active entries', () => {
 });
 
 describe('after a draw', () => {
-  async function drawSpotThree() {
-    const listing = await createLiveListing();
-    const winner = await createBuyerOfSpots(listing, createRange(1, 4));
-    const otherBuyer = await createBuyerOfSpots(listing, createRange(5, 10));
-    randomSource.nextValue = 3;
-    await runDueDraws(dependencies);
-    return { winner, otherBuyer };
-  }
-
   it("lists the winner's entry as won", async () => {
-    const { winner } = await drawSpotThree();
+    const { winner } = await drawBetweenTwoBuyers();
 
-    expect(await listEntries(winner, 'won')).toMatchObject([{ listing: { winnerSpot: 3 } }]);
+    expect(await listEntries(winner, 'won')).toMatchObject([{ listing: { winnerSpot: 7 } }]);
   });
 
   it("lists another buyer's entry as ended, without a refund", async () => {
-    const { otherBuyer } = await drawSpotThree();
+    const { loser } = await drawBetweenTwoBuyers();
 
-    expect(await listEntries(otherBuyer, 'ended')).toMatchObject([
+    expect(await listEntries(loser, 'ended')).toMatchObject([
       { paidCents: 3_000, refundedCents: 0 },
     ]);
   });
 
   it('leaves no active entry', async () => {
-    const { winner } = await drawSpotThree();
+    const { winner } = await drawBetweenTwoBuyers();
 
     expect(await listEntries(winner, 'active')).toEqual([]);
   });

@@ -16,7 +16,7 @@ import {
   purchaseSpots,
   reloadListing,
 } from '../support/listings.js';
-import { expectBalancedLedger, raceOnListing } from '../support/races.js';
+import { expectBalancedLedger, getStatuses, raceOnListing } from '../support/races.js';
 import { clock, db, dependencies } from '../support/test-server.js';
 import { createUser, getBalanceCents, getJson } from '../support/users.js';
 
@@ -139,7 +139,7 @@ describe('under concurrency', () => {
       buyers.map(buyer => () => buyItNow(buyer, listing)),
     );
 
-    expect(responses.map(response => response.status)).toEqual([200, 409]);
+    expect(getStatuses(responses)).toEqual([200, 409]);
     await expectBalancedLedger();
   });
 
@@ -161,7 +161,7 @@ describe('under concurrency', () => {
       operationNames.map(name => operations[name]),
     );
 
-    expect(responses.map(response => response.status)).toEqual([200, 409]);
+    expect(getStatuses(responses)).toEqual([200, 409]);
     expect((await reloadListing(listing)).state).toBe(expectedState);
     await expectBalancedLedger();
   });

@@ -1,22 +1,23 @@
 import { describe, expect, it } from 'vitest';
 import {
-  createDrawnListing,
+  cancelAsReviewer,
+  createFailingDraw,
   createFilledListing,
   createLiveListing,
   holdAndPurchaseSpots,
   holdSpots,
 } from '../support/listings.js';
 import { expectBalancedLedger } from '../support/races.js';
-import { clock, randomSource } from '../support/test-server.js';
+import { clock } from '../support/test-server.js';
 import { createReviewer, createUser, getBalanceCents, getJson } from '../support/users.js';
 
 describe('by the seller', () => {
-  const cancelListing = (user, listing) => user.client.post(`/listings/${listing.id}/cancel`);
+  const cancelAsSeller = (user, listing) => user.client.post(`/listings/${listing.id}/cancel`);
 
   it('cancels a live listing with no sold spot', async () => {
     const listing = await createLiveListing();
 
-    const { body } = await cancelListing(listing.seller, listing);
+    const { body } = await cancelAsSeller(listing.seller, listing);
 
     expect(body.state).toBe('cancelled');
   });
@@ -25,24 +26,21 @@ describe('by the seller', () => {
     const listing = await createLiveListing();
     await holdAndPurchaseSpots(await createUser({ balanceCents: 1_000 }), listing, [1]);
 
-    await cancelListing(listing.seller, listing).expect(409);
+    await cancelAsSeller(listing.seller, listing).expect(409);
   });
 
   it('is refused for another member', async () => {
-    await cancelListing(await createUser(), await createLiveListing()).expect(403);
+    await cancelAsSeller(await createUser(), await createLiveListing()).expect(403);
   });
 });
 
 describe('by a reviewer', () => {
-  const cancelListing = (reviewer, listing, reason = 'Counterfeit item') =>
-    reviewer.client.post(`/listings/${listing.id}/cancel`).send({ reason });
-
   it('refunds every buyer', async () => {
     const listing = await createLiveListing();
     const buyer = await createUser({ balanceCents: 1_000 });
     await holdAndPurchaseSpots(buyer, listing, [1]);
 
-    await cancelListing(await createReviewer(), listing);
+    await cancelAsReviewer(await createReviewer(), listing);
 
     expect(await getBalanceCents(buyer)).toBe(1_000);
     await expectBalancedLedger();
@@ -51,7 +49,7 @@ describe('by a reviewer', () => {
   it('shows the reason to every member', async () => {
     const listing = await createLiveListing();
 
-    await cancelListing(await createReviewer(), listing);
+    await cancelAsReviewer(await createReviewer(), listing);
 
     expect((await getJson(await createUser(), `/listings/${listing.id}`)).cancelReason).toBe(
       'Counterfeit item',
@@ -66,16 +64,17 @@ describe('by a reviewer', () => {
   });
 
   it('reaches a listing in the other currency', async () => {
-    await cancelListing(await createReviewer({ country: 'CA' }), await createLiveListing()).expect(
-      200,
-    );
+    await cancelAsReviewer(
+      await createReviewer({ country: 'CA' }),
+      await createLiveListing(),
+    ).expect(200);
   });
 
   it("follows the seller's rule on their own listing", async () => {
     const listing = await createLiveListing({ seller: await createReviewer() });
     await holdAndPurchaseSpots(await createUser({ balanceCents: 1_000 }), listing, [1]);
 
-    await cancelListing(listing.seller, listing).expect(409);
+    await cancelAsReviewer(listing.seller, listing).expect(409);
   });
 
   it('is refused for a listing on which they bought a spot', async () => {
@@ -83,7 +82,7 @@ describe('by a reviewer', () => {
     const reviewer = await createReviewer({ balanceCents: 1_000 });
     await holdAndPurchaseSpots(reviewer, listing, [1]);
 
-    const { body } = await cancelListing(reviewer, listing).expect(403);
+    const { body } = await cancelAsReviewer(reviewer, listing).expect(403);
 
     expect(body.code).toBe('conflict_of_interest');
   });
@@ -93,11 +92,11 @@ describe('by a reviewer', () => {
     const reviewer = await createReviewer();
     await holdSpots(reviewer, listing, [1]).expect(200);
 
-    await cancelListing(reviewer, listing).expect(200);
+    await cancelAsReviewer(reviewer, listing).expect(200);
   });
 
   it('is refused for a filled listing whose draw has not failed', async () => {
-    await cancelListing(await createReviewer(), await createFilledListing()).expect(409);
+    await cancelAsReviewer(await createReviewer(), await createFilledListing()).expect(409);
   });
 
   it.each([
@@ -106,12 +105,11 @@ describe('by a reviewer', () => {
   ])(
     'answers at %s with %i for a draw failing since January 10 at noon',
     async (time, expectedStatus) => {
-      randomSource.isFailing = true;
-      const listing = await createDrawnListing();
+      const listing = await createFailingDraw();
 
       clock.setTime(time);
 
-      await cancelListing(await createReviewer(), listing).expect(expectedStatus);
+      await cancelAsReviewer(await createReviewer(), listing).expect(expectedStatus);
     },
   );
 });

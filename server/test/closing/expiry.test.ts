@@ -10,9 +10,10 @@ import {
   purchaseSpots,
   reloadListing,
 } from '../support/listings.js';
+import { listNotifications } from '../support/notifications.js';
 import { expectBalancedLedger, raceOnListing, raceOnWallet } from '../support/races.js';
 import { clock, dependencies } from '../support/test-server.js';
-import { createUser, getBalanceCents, getJson, listNotifications } from '../support/users.js';
+import { createUser, getBalanceCents, getJson } from '../support/users.js';
 
 function expireAfterOneWeek() {
   clock.advanceDays(7);

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { generateDrizzleJson, generateMigration } from 'drizzle-kit/api';
 import { expect, it, onTestFinished } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/postgres.js';
@@ -7,9 +6,10 @@ import journal from '../../migrations/meta/_journal.json' with { type: 'json' };
 import { createDatabase } from '../../src/db/database.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
 import { createLogger } from '../../src/logger.js';
+import { generateDatabaseName } from '../support/database-name.js';
 
 async function createEmptyDatabase() {
-  const databaseName = `spotlot_test_${randomBytes(6).toString('hex')}`;
+  const databaseName = generateDatabaseName();
   await createDatabaseIfMissing(databaseName);
   const db = createDatabase(getDatabaseUrl(databaseName), createLogger('silent'));
   onTestFinished(async () => {

@@ -3,7 +3,7 @@ import { runTransaction, SERVER_TIMEOUTS } from '../../src/db/database.js';
 import { lockWallet } from '../../src/features/wallet/lock-wallets.js';
 import { startDatabaseProxy } from '../support/database-proxy.js';
 import { createExtraPool, startExtraInstance } from '../support/instances.js';
-import { createLiveListing, holdSpots, purchaseSpots } from '../support/listings.js';
+import { createBuyerWithHolds, createLiveListing, purchaseSpots } from '../support/listings.js';
 import { countBlockedSessions, expectBalancedLedger } from '../support/races.js';
 import { db } from '../support/test-server.js';
 import { createUser, getBalanceCents } from '../support/users.js';
@@ -19,8 +19,7 @@ async function startProxiedInstance(poolOptions = {}) {
 
 async function createBuyerWithHold() {
   const listing = await createLiveListing();
-  const buyer = await createUser({ balanceCents: 2_000 });
-  await holdSpots(buyer, listing, [1]).expect(200);
+  const buyer = await createBuyerWithHolds(listing, [1], 2_000);
   return { listing, buyer };
 }
 

@@ -4,14 +4,15 @@ import { expect, it } from 'vitest';
 import { jobs } from '../../src/jobs.js';
 import { createScheduler } from '../../src/jobs/scheduler.js';
 import { deleteAccount, receiveResetCode, signIn } from '../support/accounts.js';
+import { buildAddress, PASSWORD } from '../support/inputs.js';
 import {
   createDraftListing,
   createLiveListing,
   createPendingListing,
   holdAndPurchaseSpots,
 } from '../support/listings.js';
+import { listNotifications } from '../support/notifications.js';
 import {
-  buildAddress,
   createDeliveredOrder,
   createOrder,
   createShippedOrder,
@@ -26,14 +27,7 @@ import { expectBalancedLedger } from '../support/races.js';
 import { createRejectedListing } from '../support/review.js';
 import { suspendMember } from '../support/staff.js';
 import { clock, db, dependencies, randomSource } from '../support/test-server.js';
-import {
-  createReviewer,
-  createUser,
-  getBalanceCents,
-  getJson,
-  listNotifications,
-  PASSWORD,
-} from '../support/users.js';
+import { createReviewer, createUser, getBalanceCents, getJson } from '../support/users.js';
 
 const HANDLE = 'mayacollects';
 const PERSONAL_DATA_PATTERN = 'maya|chen\\M|1987-11-23|fifth avenue|pixel 9';

@@ -1,23 +1,25 @@
 import { describe, expect, it } from 'vitest';
 import { deleteAccount } from '../support/accounts.js';
+import { buildListingInput } from '../support/inputs.js';
 import {
-  buildListingInput,
   buyItNow,
+  createBuyerWithHolds,
   createDraftListing,
   createLiveListing,
   createRange,
-  holdSpots,
   purchaseSpots,
 } from '../support/listings.js';
-import { expectBalancedLedger, raceOnListing, raceOnWallet } from '../support/races.js';
+import {
+  expectBalancedLedger,
+  getStatuses,
+  raceOnListing,
+  raceOnWallet,
+} from '../support/races.js';
 import { createUser, getBalanceCents } from '../support/users.js';
-
-const getStatuses = responses => responses.map(response => response.status);
 
 async function createListingWithHolds(spotNumbers: number[]) {
   const listing = await createLiveListing();
-  const buyer = await createUser({ balanceCents: 10_000 });
-  await holdSpots(buyer, listing, spotNumbers).expect(200);
+  const buyer = await createBuyerWithHolds(listing, spotNumbers, 10_000);
   const operations = {
     purchase: () => purchaseSpots(buyer, listing, spotNumbers),
     buyItNow: () => buyItNow(buyer, listing),

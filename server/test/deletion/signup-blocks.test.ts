@@ -3,12 +3,10 @@ import { runTransaction } from '../../src/db/database.js';
 import { signupBlocks } from '../../src/db/schema/accounts.js';
 import { deleteExpiredSignupBlocks } from '../../src/features/deletion/delete-expired-blocks.js';
 import { postLedgerEntries } from '../../src/features/wallet/ledger.js';
-import { deleteAccount, startSelfExclusion } from '../support/accounts.js';
+import { deleteAccount, signUp, startSelfExclusion } from '../support/accounts.js';
 import { reinstateMember, suspendMember } from '../support/staff.js';
-import { clock, createClient, db, dependencies } from '../support/test-server.js';
-import { buildSignUpInput, createReviewer, createUser } from '../support/users.js';
-
-const signUp = email => createClient().post('/auth/signup').send(buildSignUpInput({ email }));
+import { clock, db, dependencies } from '../support/test-server.js';
+import { createReviewer, createUser } from '../support/users.js';
 
 /** The self-exclusion ends at 12:00 on January 11. */
 async function deleteSelfExcludedUser(email: string) {
@@ -22,7 +20,7 @@ it('lets an unrestricted member sign up again', async () => {
 
   await deleteAccount(user).expect(204);
 
-  await signUp(user.email).expect(200);
+  await signUp({ email: user.email }).expect(200);
 });
 
 it('keeps no email hash of an unrestricted member', async () => {
@@ -39,13 +37,13 @@ it.each([
 
   clock.setTime(time);
 
-  await signUp(' Sam@Example.com ').expect(expectedStatus);
+  await signUp({ email: ' Sam@Example.com ' }).expect(expectedStatus);
 });
 
 it('does not name the restriction', async () => {
   await deleteSelfExcludedUser('sam@example.com');
 
-  const { body } = await signUp('sam@example.com');
+  const { body } = await signUp({ email: 'sam@example.com' });
 
   expect(body.message).toBe(
     "This email can't be used for a new account right now. Write to support@spotlot.example for help.",
@@ -55,18 +53,25 @@ it('does not name the restriction', async () => {
 it('does not block another email', async () => {
   await deleteSelfExcludedUser('sam@example.com');
 
-  await signUp('maya@example.com').expect(200);
+  await signUp({ email: 'maya@example.com' }).expect(200);
 });
 
-it('blocks a suspended member until a reviewer reinstates them', async () => {
+it('blocks a suspended member', async () => {
+  const user = await createUser();
+  await suspendMember(await createReviewer(), user);
+  await deleteAccount(user).expect(204);
+
+  await signUp({ email: user.email }).expect(403);
+});
+
+it('ends the block of a suspended member when a reviewer reinstates them', async () => {
   const [user, reviewer] = [await createUser(), await createReviewer()];
   await suspendMember(reviewer, user);
   await deleteAccount(user).expect(204);
-  await signUp(user.email).expect(403);
 
   await reinstateMember(reviewer, user).expect(200);
 
-  await signUp(user.email).expect(200);
+  await signUp({ email: user.email }).expect(200);
 });
 
 it('blocks a member with a negative balance', async () => {
@@ -78,7 +83,7 @@ it('blocks a member with a negative balance', async () => {
 
   await deleteAccount(user).expect(204);
 
-  await signUp(user.email).expect(403);
+  await signUp({ email: user.email }).expect(403);
 });
 
 it('stores the HMAC-SHA256 of the email under EMAIL_HASH_KEY', async () => {

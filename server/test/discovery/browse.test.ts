@@ -5,12 +5,12 @@ import {
   browseTitles,
   createLiveListings,
   createNumberedListings,
-  sellSpots,
 } from '../support/discovery.js';
 import {
   createFilledListing,
   createLiveListing,
   createPendingListing,
+  sellSpots,
 } from '../support/listings.js';
 import { clock, db } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
@@ -60,10 +60,15 @@ it('filters by category', async () => {
   expect(await browseTitles(user, { category: 'electronics' })).toEqual(['Headphones']);
 });
 
-it('continues on page 2 with the listing that page 1 left out', async () => {
+it('names the next page when a listing is left over', async () => {
   const user = await createNumberedListings(21);
 
   expect((await browseListings(user)).nextPage).toBe(2);
+});
+
+it('continues on page 2 with the listing that page 1 left out', async () => {
+  const user = await createNumberedListings(21);
+
   expect(await browseListings(user, { page: 2 })).toMatchObject({
     items: [{ title: 'Card 21' }],
     nextPage: null,

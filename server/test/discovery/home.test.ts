@@ -1,11 +1,6 @@
 import { expect, it } from 'vitest';
-import {
-  createLiveListings,
-  createNumberedListings,
-  getTitles,
-  sellSpots,
-} from '../support/discovery.js';
-import { createLiveListing } from '../support/listings.js';
+import { createLiveListings, createNumberedListings, getTitles } from '../support/discovery.js';
+import { createLiveListing, sellSpots } from '../support/listings.js';
 import { clock } from '../support/test-server.js';
 import { createUser, getJson } from '../support/users.js';
 

@@ -2,13 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { staffActions } from '../../src/db/schema/staff-actions.js';
 import { grantReviewer } from '../../src/features/accounts/grant-reviewer.js';
 import { createLiveListing, holdAndPurchaseSpots } from '../support/listings.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import {
   createAddressedOrder,
   createBuyItNowOrder,
   createDisputedOrder,
   createShippedOrder,
   decideDispute,
-  listNotificationBodies,
   openDispute,
   reloadOrder,
   shipOrder,

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { listNotificationBodies } from '../support/notifications.js';
 import {
   createAddressedOrder,
   createDisputedOrder,
@@ -6,7 +7,6 @@ import {
   createShippedOrder,
   decideDispute,
   deliverOrder,
-  listNotificationBodies,
   openDispute,
   processDeadlinesAt,
   reloadOrder,

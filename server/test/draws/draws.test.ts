@@ -8,23 +8,14 @@ import {
   createFilledListing,
   createLiveListing,
   createRange,
+  drawBetweenTwoBuyers,
   holdAndPurchaseSpots,
   reloadListing,
 } from '../support/listings.js';
+import { listNotifications } from '../support/notifications.js';
 import { expectBalancedLedger, raceOnListing } from '../support/races.js';
 import { clock, db, dependencies, randomSource } from '../support/test-server.js';
-import { createUser, getJson, listNotifications } from '../support/users.js';
-
-async function drawBetweenTwoBuyers() {
-  const listing = await createLiveListing();
-  const loser = await createUser({ balanceCents: 2_500 });
-  const winner = await createUser({ balanceCents: 2_500 });
-  await holdAndPurchaseSpots(loser, listing, createRange(1, 5));
-  await holdAndPurchaseSpots(winner, listing, createRange(6, 10));
-  randomSource.nextValue = 7;
-  await runDueDraws(dependencies);
-  return { listing, winner, loser };
-}
+import { createUser, getJson } from '../support/users.js';
 
 it('makes the owner of the drawn spot the winner', async () => {
   const { listing, winner } = await drawBetweenTwoBuyers();
@@ -37,13 +28,18 @@ it('makes the owner of the drawn spot the winner', async () => {
   });
 });
 
-it('tells each buyer their result', async () => {
-  const { winner, loser } = await drawBetweenTwoBuyers();
+it('tells the winner which spot won', async () => {
+  const { winner } = await drawBetweenTwoBuyers();
 
   expect((await listNotifications(winner)).at(-1)).toEqual({
     kind: 'draw_won',
     body: 'You won "Rookie card" with spot 7!',
   });
+});
+
+it('tells the other buyer that they lost', async () => {
+  const { loser } = await drawBetweenTwoBuyers();
+
   expect((await listNotifications(loser)).at(-1).kind).toBe('draw_lost');
 });
 

@@ -1,7 +1,8 @@
 import { afterEach, expect, it, vi } from 'vitest';
+import { buildSignUpInput, PASSWORD } from '../support/inputs.js';
 import { startExtraInstance } from '../support/instances.js';
 import { createClient } from '../support/test-server.js';
-import { buildSignUpInput, createUser, PASSWORD } from '../support/users.js';
+import { createUser } from '../support/users.js';
 
 afterEach(() => void vi.useRealTimers());
 

@@ -1,34 +1,22 @@
-import { onTestFinished } from 'vitest';
-import { runDueDraws } from '../../src/features/draws/run-draws.js';
-import { PayPalProvider } from '../../src/providers/paypal/paypal-provider.js';
-import { paypalSettingsSchema } from '../../src/providers/paypal/settings.js';
-import { requestTopup } from '../support/accounts.js';
-import { createFilledListing, createLiveListing, holdSpots } from '../support/listings.js';
+import { createBuyerWithHolds, createLiveListing } from '../support/listings.js';
 import { insertNotifications } from '../support/notifications.js';
-import { createDeliveredOrder } from '../support/orders.js';
-import { startPayPalServer } from '../support/paypal/paypal-server.js';
+import {
+  connectPayPal,
+  createPaidSeller,
+  createPayout,
+  requestTopup,
+} from '../support/payments.js';
 import { createWebhook } from '../support/paypal/webhook-signer.js';
 import { suspendMember } from '../support/staff.js';
-import { clock, dependencies, randomSource } from '../support/test-server.js';
-import { createReviewer, createUser, getJson, PASSWORD } from '../support/users.js';
-
-export const PAYOUT_METHOD = { email: 'payee@example.com', password: PASSWORD };
+import { createReviewer, createUser, getJson } from '../support/users.js';
 
 export async function createListingWithHold() {
   const listing = await createLiveListing();
-  const buyer = await createUser({ balanceCents: 6_000 });
-  await holdSpots(buyer, listing, [1]).expect(200);
+  const buyer = await createBuyerWithHolds(listing, [1], 6_000);
   return { ...listing, buyer };
 }
 
-export async function createListingWithFailingDraw() {
-  const listing = await createFilledListing();
-  randomSource.isFailing = true;
-  await runDueDraws(dependencies);
-  return listing;
-}
-
-export async function createPendingTopup() {
+export async function createTopupWithBuyer() {
   const buyer = await createUser();
   return { ...(await requestTopup(buyer, 1_000).expect(200)).body, buyer };
 }
@@ -39,15 +27,8 @@ export async function createNotification() {
   return { ...(await getJson(buyer, '/notifications')).items[0], buyer };
 }
 
-export async function createSellerWithEarnings() {
-  const { seller } = await createDeliveredOrder();
-  await seller.client.put('/wallet/payout-method').send(PAYOUT_METHOD).expect(200);
-  return seller;
-}
-
 export async function createFirstPayout() {
-  const { client } = await createSellerWithEarnings();
-  return (await client.post('/wallet/payouts').send({ amount: 1_000 }).expect(200)).body;
+  return createPayout(await createPaidSeller());
 }
 
 export async function createSuspendedMember() {
@@ -58,12 +39,7 @@ export async function createSuspendedMember() {
 
 /** Switches to the PayPal adapter, because the fake provider accepts no webhook. */
 export async function createSignedWebhook() {
-  const paypal = await startPayPalServer();
-  onTestFinished(() => paypal.stop());
-  dependencies.paymentProvider = new PayPalProvider(
-    paypalSettingsSchema.parse(paypal.settings),
-    clock,
-  );
+  await connectPayPal();
   const { headers, rawBody } = createWebhook('CHECKOUT.ORDER.APPROVED', { id: 'UNKNOWN' });
   return { header: headers, rawBody };
 }

@@ -1,32 +1,35 @@
 import { receiveResetCode } from '../support/accounts.js';
 import {
+  buildAddress,
   buildListingInput,
+  buildSignUpInput,
+  PASSWORD,
+  photo,
+} from '../support/inputs.js';
+import {
   createDraftListing,
   createDrawnListing,
+  createFailingDraw,
   createLiveListing,
   createPendingListing,
-  photo,
   uploadPhoto,
 } from '../support/listings.js';
 import {
-  buildAddress,
   createAddressedOrder,
   createDeliveredOrder,
   createDisputedOrder,
   createOrder,
   createShippedOrder,
 } from '../support/orders.js';
-import { buildSignUpInput, createReviewer, createUser, PASSWORD } from '../support/users.js';
+import { createPaidSeller } from '../support/payments.js';
+import { createReviewer, createUser } from '../support/users.js';
 import {
   createFirstPayout,
-  createListingWithFailingDraw,
   createListingWithHold,
   createNotification,
-  createPendingTopup,
-  createSellerWithEarnings,
+  createTopupWithBuyer,
   createSignedWebhook,
   createSuspendedMember,
-  PAYOUT_METHOD,
 } from './request-resources.js';
 
 const REASON = { reason: 'Checked by staff.' };
@@ -97,9 +100,9 @@ export const VALID_REQUEST_FACTORIES = {
   getWatchStatus: defineResourceRequest(createLiveListing),
   watchListing: defineResourceRequest(createLiveListing),
   unwatchListing: defineResourceRequest(createLiveListing),
-  getSellerProfile: defineResourceRequest(createSellerWithEarnings),
-  listSellerListings: defineResourceRequest(createSellerWithEarnings),
-  listSellerRatings: defineResourceRequest(createSellerWithEarnings),
+  getSellerProfile: defineResourceRequest(createPaidSeller),
+  listSellerListings: defineResourceRequest(createPaidSeller),
+  listSellerRatings: defineResourceRequest(createPaidSeller),
 
   getSpotGrid: defineResourceRequest(createListingWithHold),
   holdSpots: defineResourceRequest(createLiveListing, { body: { spotNumbers: [1] } }),
@@ -128,14 +131,14 @@ export const VALID_REQUEST_FACTORIES = {
   }),
 
   createTopup: defineMemberRequest({ amount: 1_000, method: 'card' }),
-  getTopup: defineResourceRequest(createPendingTopup, { role: 'buyer' }),
-  cancelTopup: defineResourceRequest(createPendingTopup, { role: 'buyer' }),
-  returnFromPayment: defineResourceRequest(createPendingTopup, { role: 'buyer' }),
-  returnFromCancelledPayment: defineResourceRequest(createPendingTopup, { role: 'buyer' }),
+  getTopup: defineResourceRequest(createTopupWithBuyer, { role: 'buyer' }),
+  cancelTopup: defineResourceRequest(createTopupWithBuyer, { role: 'buyer' }),
+  returnFromPayment: defineResourceRequest(createTopupWithBuyer, { role: 'buyer' }),
+  returnFromCancelledPayment: defineResourceRequest(createTopupWithBuyer, { role: 'buyer' }),
   receivePayPalWebhook: createSignedWebhook,
-  setPayoutMethod: defineMemberRequest(PAYOUT_METHOD),
+  setPayoutMethod: defineMemberRequest({ email: 'payee@example.com', password: PASSWORD }),
   withdrawEarnings: async () => ({
-    user: await createSellerWithEarnings(),
+    user: await createPaidSeller(),
     body: { amount: 1_000 },
   }),
 
@@ -148,7 +151,7 @@ export const VALID_REQUEST_FACTORIES = {
   refundDispute: defineResourceRequest(createDisputedOrder, {
     body: { ...REASON, orderStatus: 'shipped' },
   }),
-  retryDraw: defineResourceRequest(createListingWithFailingDraw),
+  retryDraw: defineResourceRequest(createFailingDraw),
   lookUpMember: async () => ({
     user: await createReviewer(),
     body: { handleOrEmail: (await createUser()).handle },

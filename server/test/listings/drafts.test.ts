@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { buildListingInput } from '../support/inputs.js';
 import {
-  buildListingInput,
   createDraftListing,
   createLiveListing,
   createPendingListing,

@@ -4,7 +4,8 @@ import {
   deleteUnusedPhotos,
   schedulePhotoDeletion,
 } from '../../src/features/media/delete-photos.js';
-import { buildListingInput, createDraftListing, uploadPhoto } from '../support/listings.js';
+import { buildListingInput } from '../support/inputs.js';
+import { createDraftListing, uploadPhoto } from '../support/listings.js';
 import { listStoredFiles } from '../support/photos.js';
 import { raceOnLock } from '../support/races.js';
 import { clock, db, dependencies } from '../support/test-server.js';

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { buildAddress, createShippedOrder, reloadOrder } from '../support/orders.js';
+import { buildAddress } from '../support/inputs.js';
+import { createShippedOrder, reloadOrder } from '../support/orders.js';
 import { createReviewer, createUser, getJson } from '../support/users.js';
 
 const WRITES = [

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 import { runDueDraws } from '../../src/features/draws/run-draws.js';
 import { createLiveListing, createRange, holdAndPurchaseSpots } from '../support/listings.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import {
   createAddressedOrder,
   createBuyItNowOrder,
-  listNotificationBodies,
   processDeadlinesAt,
   reloadOrder,
 } from '../support/orders.js';

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { getSellerHistory } from '../../src/features/orders/seller-history.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import {
   createAddressedOrder,
   createOrder,
   createShippedOrder,
-  listNotificationBodies,
   processDeadlinesAt,
   reloadOrder,
   setOrderAddress,

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { getSellerHistory } from '../../src/features/orders/seller-history.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import {
   createAddressedOrder,
   createBuyItNowOrder,
   createDeliveredOrder,
   createShippedOrder,
   deliverOrder,
-  listNotificationBodies,
   processDeadlinesAt,
   reloadOrder,
 } from '../support/orders.js';

@@ -1,11 +1,10 @@
 import { expect, it } from 'vitest';
+import { buildAddress, buildCanadianAddress } from '../support/inputs.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import {
-  buildAddress,
-  buildCanadianAddress,
   createAddressedOrder,
   createOrder,
   createShippedOrder,
-  listNotificationBodies,
   reloadOrder,
   setOrderAddress,
 } from '../support/orders.js';

@@ -13,7 +13,7 @@ import {
   reloadOrder,
   shipOrder,
 } from '../support/orders.js';
-import { expectBalancedLedger, raceOnListing } from '../support/races.js';
+import { expectBalancedLedger, getStatuses, raceOnListing } from '../support/races.js';
 import { clock, dependencies } from '../support/test-server.js';
 import { createReviewer, getBalanceCents, getJson } from '../support/users.js';
 
@@ -117,7 +117,7 @@ it('counts only the first of two ratings', async () => {
     () => rateSeller(order, { stars: 1 }),
   ]);
 
-  expect(responses.map(response => response.status)).toEqual([200, 409]);
+  expect(getStatuses(responses)).toEqual([200, 409]);
   expect(await getJson(order.seller, '/me')).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
   await expectBalancedLedger();
 });

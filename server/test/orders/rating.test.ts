@@ -1,10 +1,6 @@
 import { expect, it } from 'vitest';
-import {
-  createDeliveredOrder,
-  createShippedOrder,
-  listNotificationBodies,
-  rateSeller,
-} from '../support/orders.js';
+import { listNotificationBodies } from '../support/notifications.js';
+import { createDeliveredOrder, createShippedOrder, rateSeller } from '../support/orders.js';
 import { createUser, getJson } from '../support/users.js';
 
 it('does not offer a rating before delivery', async () => {

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { buildAddress, buildCanadianAddress, createOrder, reloadOrder } from '../support/orders.js';
+import { buildAddress, buildCanadianAddress } from '../support/inputs.js';
+import { createOrder, reloadOrder } from '../support/orders.js';
 import { createUser, getJson } from '../support/users.js';
 
 async function saveAddress(address) {

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { listNotificationBodies } from '../support/notifications.js';
 import {
   createAddressedOrder,
   createDeliveredOrder,
   createOrder,
   createShippedOrder,
-  listNotificationBodies,
   shipOrder,
 } from '../support/orders.js';
 import { clock } from '../support/test-server.js';

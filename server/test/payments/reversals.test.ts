@@ -5,9 +5,10 @@ import {
   createLiveListing,
   reloadListing,
 } from '../support/listings.js';
+import { listNotifications } from '../support/notifications.js';
 import { reverseTopup } from '../support/payments.js';
 import { expectBalancedLedger } from '../support/races.js';
-import { addFunds, createUser, getBalanceCents, listNotifications } from '../support/users.js';
+import { addFunds, createUser, getBalanceCents } from '../support/users.js';
 
 let buyer;
 let listing;

@@ -36,9 +36,9 @@ describe('starting a top-up', () => {
   it('creates one transaction and one provider order for a repeated request', async () => {
     const sendRequest = () => requestTopup(user, 2_500).set('Idempotency-Key', 'key-1').expect(200);
 
-    const [first, second] = await raceOnWallet(user, [sendRequest, sendRequest]);
+    const [firstResponse, secondResponse] = await raceOnWallet(user, [sendRequest, sendRequest]);
 
-    expect(second.body).toEqual(first.body);
+    expect(secondResponse.body).toEqual(firstResponse.body);
     expect(await listTransactions(user)).toHaveLength(1);
     expect(paymentProvider.orders.size).toBe(1);
   });
@@ -104,10 +104,15 @@ describe('the return URL', () => {
     expect(text).toContain('<h1>Payment received</h1>');
   });
 
-  it('can be framed but runs no script', async () => {
+  it('can be framed', async () => {
     const { headers } = await visitReturnUrl(await createPendingTopup(user));
 
     expect(headers['x-frame-options']).toBeUndefined();
+  });
+
+  it('runs no script', async () => {
+    const { headers } = await visitReturnUrl(await createPendingTopup(user));
+
     expect(headers['content-security-policy']).toBe(
       "default-src 'none'; style-src 'unsafe-inline'",
     );

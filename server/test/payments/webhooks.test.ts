@@ -8,7 +8,7 @@ import {
 } from '../support/payments.js';
 import { createIssueReply } from '../support/paypal/replies.js';
 import { createWebhook } from '../support/paypal/webhook-signer.js';
-import { expectBalancedLedger, raceOnWallet } from '../support/races.js';
+import { expectBalancedLedger, getStatuses, raceOnWallet } from '../support/races.js';
 import { createUser, getBalanceCents } from '../support/users.js';
 
 let paypal;
@@ -44,7 +44,7 @@ it('credits once when two identical webhooks and the return request arrive toget
     () => visitReturnUrl(topup),
   ]);
 
-  expect(responses.map(response => response.status)).toEqual([204, 204, 200]);
+  expect(getStatuses(responses)).toEqual([204, 204, 200]);
   expect(await getBalanceCents(user)).toBe(5_000);
   await expectBalancedLedger();
 });

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { reconcilePayouts } from '../../src/features/payouts/reconcile-payouts.js';
+import { listNotifications } from '../support/notifications.js';
 import {
   connectPayPal,
   createPaidSeller,
@@ -12,7 +13,7 @@ import { createErrorReply } from '../support/paypal/replies.js';
 import { createWebhook } from '../support/paypal/webhook-signer.js';
 import { expectBalancedLedger, raceOnWallet } from '../support/races.js';
 import { clock, dependencies } from '../support/test-server.js';
-import { getBalanceCents, listNotifications } from '../support/users.js';
+import { getBalanceCents } from '../support/users.js';
 
 const REFUSAL = createErrorReply(422, 'INSUFFICIENT_FUNDS');
 

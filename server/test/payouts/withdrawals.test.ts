@@ -12,7 +12,7 @@ import {
   reverseTopup,
   setPayoutMethod,
 } from '../support/payments.js';
-import { expectBalancedLedger, raceOnWallet } from '../support/races.js';
+import { expectBalancedLedger, getStatuses, raceOnWallet } from '../support/races.js';
 import { suspendMember } from '../support/staff.js';
 import {
   addFunds,
@@ -130,9 +130,9 @@ describe('a withdrawal', () => {
     const sendRequest = () =>
       requestPayout(seller, 1_000).set('Idempotency-Key', 'key-1').expect(200);
 
-    const [first, second] = await raceOnWallet(seller, [sendRequest, sendRequest]);
+    const [firstResponse, secondResponse] = await raceOnWallet(seller, [sendRequest, sendRequest]);
 
-    expect(second.body).toEqual(first.body);
+    expect(secondResponse.body).toEqual(firstResponse.body);
     expect(await getBalanceCents(seller)).toBe(3_350);
     await expectBalancedLedger();
   });
@@ -146,7 +146,7 @@ describe('a withdrawal', () => {
       () => requestPayout(seller),
     ]);
 
-    expect(responses.map(response => response.status).sort()).toEqual([200, 402]);
+    expect(getStatuses(responses).sort()).toEqual([200, 402]);
     expect(await getBalanceCents(seller)).toBe(10_000);
     await expectBalancedLedger();
   });

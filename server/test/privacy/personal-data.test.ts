@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { runDueDraws } from '../../src/features/draws/run-draws.js';
 import { operations, resolveSchema } from '../http/openapi-operations.js';
+import { buildAddress } from '../support/inputs.js';
 import {
   createLiveListing,
   createRange,
@@ -8,7 +9,6 @@ import {
   reloadListing,
 } from '../support/listings.js';
 import {
-  buildAddress,
   decideDispute,
   deliverOrder,
   openDispute,
@@ -16,8 +16,9 @@ import {
   reloadOrder,
   shipOrder,
 } from '../support/orders.js';
+import { setPayoutMethod } from '../support/payments.js';
 import { dependencies } from '../support/test-server.js';
-import { addFunds, createReviewer, createUser, PASSWORD } from '../support/users.js';
+import { addFunds, createReviewer, createUser } from '../support/users.js';
 
 const GET_OPERATIONS = operations.filter(operation => operation.method === 'get');
 
@@ -46,10 +47,7 @@ function buildPersonalData(name: string, dob: string, postalCode: string) {
 async function createMember({ email, dob, payoutEmail, ...addressFields }) {
   const member = await createUser({ email, dob });
   await member.client.put('/me/address').send(buildAddress(addressFields)).expect(200);
-  await member.client
-    .put('/wallet/payout-method')
-    .send({ email: payoutEmail, password: PASSWORD })
-    .expect(200);
+  await setPayoutMethod(member, payoutEmail).expect(200);
   return { ...member, topupId: (await addFunds(member, 10_000)).id };
 }
 

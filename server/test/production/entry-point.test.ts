@@ -5,12 +5,11 @@ import { grantReviewer } from '../../src/features/accounts/grant-reviewer.js';
 import { auditLedger } from '../../src/features/wallet/audit-ledger.js';
 import { runNpmScript, type BuiltInstance } from '../support/built-instance.js';
 import { startDeployment, type Deployment } from '../support/deployment.js';
+import { buildAddress, PASSWORD } from '../support/inputs.js';
 import {
-  ADDRESS,
   completeOrder,
   fetchBody,
   fillListing,
-  PASSWORD,
   publishListing,
   signUp,
   topUpThroughPayPal,
@@ -83,14 +82,16 @@ it('has none of the development routes', async () => {
 
 it('logs requests without their token, password, email or address', async () => {
   const member = await signUp(instance, 'private@example.com');
-  await member.client.put('/me/address').send(ADDRESS).expect(200);
+  await member.client.put('/me/address').send(buildAddress()).expect(200);
   await instance.stop();
 
   const log = await instance.readLog();
 
   expect(log).toContain('"path":"/me/address"');
   expect(
-    [member.token, member.email, PASSWORD, ADDRESS.line1].filter(secret => log.includes(secret)),
+    [member.token, member.email, PASSWORD, buildAddress().line1].filter(secret =>
+      log.includes(secret),
+    ),
   ).toEqual([]);
 });
 

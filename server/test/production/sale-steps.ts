@@ -1,25 +1,18 @@
-import sharp from 'sharp';
 import supertest from 'supertest';
 import { expect } from 'vitest';
+import {
+  buildAddress,
+  buildListingInput,
+  buildSignUpInput,
+  PASSWORD,
+  photo,
+} from '../support/inputs.js';
 
 const SPOT_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
-export const PASSWORD = 'correct-password';
-export const ADDRESS = {
-  recipientName: 'Maya Chen',
-  line1: '350 Fifth Avenue',
-  city: 'New York',
-  region: 'NY',
-  postalCode: '10118',
-  country: 'US',
-};
-
 export async function signUp(instance, email: string) {
   const client = supertest.agent(instance.url);
-  const { body } = await client
-    .post('/auth/signup')
-    .send({ email, password: PASSWORD, dob: '1990-05-20', country: 'US' })
-    .expect(200);
+  const { body } = await client.post('/auth/signup').send(buildSignUpInput({ email })).expect(200);
   return { email, token: body.token, client: client.auth(body.token, { type: 'bearer' }) };
 }
 
@@ -29,25 +22,13 @@ export async function fetchBody({ client }, url: string) {
 
 /** Returns the id of a live listing with ten spots of 5.00. */
 export async function publishListing(seller, reviewer) {
-  const photo = sharp({ create: { width: 64, height: 64, channels: 3, background: 'navy' } });
   const upload = await seller.client
     .post('/media')
-    .attach('photos', await photo.png().toBuffer(), 'puck.png')
+    .attach('photos', photo, 'photo.jpg')
     .expect(200);
   const draft = await seller.client
     .post('/listings')
-    .send({
-      title: 'Signed puck',
-      category: 'memorabilia',
-      condition: 'Like new',
-      description: 'Signed in silver ink.',
-      photoUrls: upload.body.urls,
-      totalPriceCents: 5_000,
-      spotCount: SPOT_NUMBERS.length,
-      binPriceCents: 6_000,
-      durationDays: 1,
-      shippingRegion: 'domestic',
-    })
+    .send(buildListingInput({ photoUrls: upload.body.urls }))
     .expect(200);
   const { body } = await seller.client.post(`/listings/${draft.body.id}/submit`).expect(200);
   await reviewer.client
@@ -77,7 +58,7 @@ export async function fillListing(buyer, listingId: string) {
 
 export async function completeOrder(seller, buyer, orderId: string) {
   const shipment = { carrier: 'ups', trackingNo: '1Z999AA10123456784' };
-  await buyer.client.put(`/orders/${orderId}/address`).send(ADDRESS).expect(200);
+  await buyer.client.put(`/orders/${orderId}/address`).send(buildAddress()).expect(200);
   await seller.client.post(`/orders/${orderId}/ship`).send(shipment).expect(200);
   await buyer.client.post(`/orders/${orderId}/deliver`).expect(200);
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { expireListings } from '../../src/features/closing/expire-listings.js';
-import { requestTopup, startSelfExclusion } from '../support/accounts.js';
+import { startSelfExclusion } from '../support/accounts.js';
+import { PASSWORD } from '../support/inputs.js';
 import {
   buyItNow,
   createLiveListing,
@@ -15,8 +16,9 @@ import {
   setOrderAddress,
   shipOrder,
 } from '../support/orders.js';
+import { requestTopup } from '../support/payments.js';
 import { clock, dependencies } from '../support/test-server.js';
-import { createUser, getBalanceCents, getJson, PASSWORD } from '../support/users.js';
+import { createUser, getBalanceCents, getJson } from '../support/users.js';
 
 describe('starting at 12:00 on January 10', () => {
   it.each([

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { requestTopup, signIn } from '../support/accounts.js';
+import { signIn } from '../support/accounts.js';
 import { buyItNow, createLiveListing, holdAndPurchaseSpots } from '../support/listings.js';
-import { expectBalancedLedger, raceOnWallet } from '../support/races.js';
+import { requestTopup } from '../support/payments.js';
+import { expectBalancedLedger, getStatuses, raceOnWallet } from '../support/races.js';
 import { clock, createClient } from '../support/test-server.js';
 import { addFunds, createUser, getJson } from '../support/users.js';
 
@@ -64,7 +65,7 @@ describe('a limit of 50.00', () => {
       () => requestTopup(user, 3_000),
     ]);
 
-    expect(responses.map(response => response.status)).toEqual([200, 403]);
+    expect(getStatuses(responses)).toEqual([200, 403]);
     await expectBalancedLedger();
   });
 });

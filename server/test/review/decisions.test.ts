@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createPendingListing, reloadListing } from '../support/listings.js';
-import { expectBalancedLedger, raceOnListing } from '../support/races.js';
+import { listNotifications } from '../support/notifications.js';
+import { expectBalancedLedger, getStatuses, raceOnListing } from '../support/races.js';
 import {
   approveListing,
   rejectListing,
@@ -8,7 +9,7 @@ import {
   withdrawListing,
 } from '../support/review.js';
 import { clock } from '../support/test-server.js';
-import { createReviewer, createUser, listNotifications } from '../support/users.js';
+import { createReviewer, createUser } from '../support/users.js';
 
 it('sets an approved listing live for its duration from the approval', async () => {
   const listing = await createPendingListing({ durationDays: 7 });
@@ -77,7 +78,7 @@ it('accepts only the first of two concurrent decisions', async () => {
     () => rejectListing(reviewer, listing),
   ]);
 
-  expect(responses.map(response => response.status)).toEqual([200, 409]);
+  expect(getStatuses(responses)).toEqual([200, 409]);
   await expectBalancedLedger();
 });
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  cancelAsReviewer,
   createDraftListing,
   createLiveListing,
   createPendingListing,
@@ -76,11 +77,8 @@ describe('the detail', () => {
   it("includes the seller's history", async () => {
     const reviewer = await createReviewer();
     const { seller } = await createLiveListing();
-    const { id: cancelledId } = await createLiveListing({ seller });
-    await reviewer.client
-      .post(`/listings/${cancelledId}/cancel`)
-      .send({ reason: 'Reprint.' })
-      .expect(200);
+    const listing = await createLiveListing({ seller });
+    await cancelAsReviewer(reviewer, listing).expect(200);
     const { id } = await createPendingListing({ seller });
 
     expect((await getJson(reviewer, `/review/${id}`)).sellerHistory).toEqual({

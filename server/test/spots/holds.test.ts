@@ -4,16 +4,14 @@ import {
   createPendingListing,
   createRange,
   holdAndPurchaseSpots,
+  holdRandomSpots,
   holdSpots,
+  SPOTS_TAKEN_ERROR,
 } from '../support/listings.js';
 import { clock } from '../support/test-server.js';
 import { createUser, getJson } from '../support/users.js';
 
-const SPOTS_TAKEN_ERROR = { code: 'spots_taken', message: 'Some spots were taken' };
-
 const getGrid = (user, listing) => getJson(user, `/listings/${listing.id}/spots`);
-const holdRandomSpots = (user, listing, randomSpotCount) =>
-  user.client.post(`/listings/${listing.id}/holds`).send({ randomSpotCount });
 
 it('does not extend a hold that is requested again', async () => {
   const listing = await createLiveListing();

@@ -3,30 +3,24 @@ import { draws } from '../../src/db/schema/draws.js';
 import { orders } from '../../src/db/schema/orders.js';
 import { runDueDraws } from '../../src/features/draws/run-draws.js';
 import {
+  createBuyerWithHolds,
   createFilledListing,
   createLiveListing,
   createRange,
   holdAndPurchaseSpots,
   holdSpots,
   purchaseSpots,
+  SPOTS_TAKEN_ERROR,
 } from '../support/listings.js';
-import { expectBalancedLedger, raceOnListing, raceOnWallet } from '../support/races.js';
-import { clock, db, dependencies } from '../support/test-server.js';
+import { listNotifications } from '../support/notifications.js';
 import {
-  addFunds,
-  createUser,
-  getBalanceCents,
-  getJson,
-  listNotifications,
-} from '../support/users.js';
-
-const SPOTS_TAKEN_ERROR = { code: 'spots_taken', message: 'Some spots were taken' };
-
-async function createBuyerWithHolds(listing, spotNumbers, balanceCents = 2_000) {
-  const buyer = await createUser({ balanceCents });
-  await holdSpots(buyer, listing, spotNumbers).expect(200);
-  return buyer;
-}
+  expectBalancedLedger,
+  getStatuses,
+  raceOnListing,
+  raceOnWallet,
+} from '../support/races.js';
+import { clock, db, dependencies } from '../support/test-server.js';
+import { addFunds, createUser, getBalanceCents, getJson } from '../support/users.js';
 
 it('debits the spot price for each spot', async () => {
   const buyer = await createUser({ balanceCents: 2_000 });
@@ -125,9 +119,12 @@ describe('with an idempotency key', () => {
     const buyer = await createBuyerWithHolds(listing, [1]);
     const sendPurchase = () => purchaseWithKey(buyer, listing, [1]).expect(200);
 
-    const [first, second] = await raceOnListing(listing, [sendPurchase, sendPurchase]);
+    const [firstResponse, secondResponse] = await raceOnListing(listing, [
+      sendPurchase,
+      sendPurchase,
+    ]);
 
-    expect(second.body).toEqual(first.body);
+    expect(secondResponse.body).toEqual(firstResponse.body);
     expect(await getBalanceCents(buyer)).toBe(1_500);
   });
 
@@ -181,7 +178,7 @@ describe('under concurrency', () => {
     await runDueDraws(dependencies);
 
     const loserIndex = responses.findIndex(response => !response.ok);
-    expect(responses.map(response => response.status).sort()).toEqual([200, 409]);
+    expect(getStatuses(responses).sort()).toEqual([200, 409]);
     expect(responses[loserIndex].body).toEqual(SPOTS_TAKEN_ERROR);
     expect(await getBalanceCents(buyers[loserIndex])).toBe(1_000);
     expect([await db.$count(draws), await db.$count(orders)]).toEqual([1, 1]);
@@ -220,7 +217,7 @@ describe('under concurrency', () => {
       listings.map(listing => () => purchaseSpots(buyer, listing, [1, 2])),
     );
 
-    expect(responses.map(response => response.status).sort()).toEqual([200, 402]);
+    expect(getStatuses(responses).sort()).toEqual([200, 402]);
     await expectBalancedLedger();
   });
 });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createExtraPool, startExtraInstance } from '../support/instances.js';
 import { createLiveListing, createRange, holdSpots, purchaseSpots } from '../support/listings.js';
-import { expectBalancedLedger, raceOnLock } from '../support/races.js';
+import { expectBalancedLedger, getStatuses, raceOnLock } from '../support/races.js';
 import { db } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 
@@ -25,6 +25,6 @@ it('does not deadlock when a buyer releases the spots that they are paying for',
     ],
   );
 
-  expect(responses.map(response => response.status)).toEqual([200, 200]);
+  expect(getStatuses(responses)).toEqual([200, 200]);
   await expectBalancedLedger();
 });

@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
-import { createDrawnListing, createPendingListing } from '../support/listings.js';
+import { createFailingDraw, createPendingListing } from '../support/listings.js';
 import { createDisputedOrder, decideDispute } from '../support/orders.js';
 import { createPaidSeller, createPayout } from '../support/payments.js';
-import { randomSource } from '../support/test-server.js';
 import { createReviewer, createUser, getJson } from '../support/users.js';
 
 const EMPTY_COUNTS = { listingCount: 0, payoutCount: 0, disputeCount: 0, failingDrawCount: 0 };
@@ -30,8 +29,7 @@ it('counts open disputes only', async () => {
 });
 
 it('counts a failing draw', async () => {
-  randomSource.isFailing = true;
-  await createDrawnListing();
+  await createFailingDraw();
 
   expect(await getQueueCounts()).toEqual({ ...EMPTY_COUNTS, failingDrawCount: 1 });
 });

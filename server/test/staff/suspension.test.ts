@@ -1,21 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { lockMember } from '../../src/features/staff/find-member.js';
+import { buildListingInput } from '../support/inputs.js';
 import {
-  buildListingInput,
   buyItNow,
   createDraftListing,
   createLiveListing,
   holdSpots,
   purchaseSpots,
 } from '../support/listings.js';
-import { expectBalancedLedger, raceOnLock } from '../support/races.js';
+import { listNotifications } from '../support/notifications.js';
+import { expectBalancedLedger, getStatuses, raceOnLock } from '../support/races.js';
 import { listStaffActions, reinstateMember, suspendMember } from '../support/staff.js';
-import {
-  createReviewer,
-  createUser,
-  getBalanceCents,
-  listNotifications,
-} from '../support/users.js';
+import { createReviewer, createUser, getBalanceCents } from '../support/users.js';
 
 async function createSuspension(memberOptions = {}) {
   const reviewer = await createReviewer();
@@ -113,7 +109,7 @@ describe('suspending', () => {
       reviewers.map(reviewer => () => suspendMember(reviewer, member)),
     );
 
-    expect(responses.map(response => response.status)).toEqual([200, 409]);
+    expect(getStatuses(responses)).toEqual([200, 409]);
     await expectBalancedLedger();
   });
 });

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
+import { buildSignUpInput, PASSWORD } from './inputs.js';
 import { createClient, mailer } from './test-server.js';
-import { PASSWORD } from './users.js';
 
 export function signIn(email: string, password = PASSWORD, device = undefined) {
   return createClient().post('/auth/login').send({ email, password, device });
@@ -28,10 +28,10 @@ export function startSelfExclusion(user, durationDays: number) {
   return user.client.post('/me/self-exclusion').send({ durationDays });
 }
 
-export function requestTopup(user, amount: number) {
-  return user.client.post('/wallet/topups').send({ amount, method: 'card' });
-}
-
 export function deleteAccount(user) {
   return user.client.delete('/me');
+}
+
+export function signUp(overrides = {}) {
+  return createClient().post('/auth/signup').send(buildSignUpInput(overrides));
 }

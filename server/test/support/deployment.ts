@@ -6,6 +6,7 @@ import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev
 import { createDatabase, type Database } from '../../src/db/database.js';
 import { createLogger } from '../../src/logger.js';
 import { runNpmScript, startBuiltInstance, type BuiltInstance } from './built-instance.js';
+import { generateDatabaseName } from './database-name.js';
 import { startPayPalServer, type PayPalServer } from './paypal/paypal-server.js';
 import { RandomOrgServer } from './random-org-server.js';
 import { SmtpServer } from './smtp-server.js';
@@ -24,7 +25,7 @@ export interface Deployment {
 
 /** Needs a current build: call `runNpmScript('build')` first. */
 export async function startDeployment(): Promise<Deployment> {
-  const databaseName = `spotlot_test_${randomBytes(6).toString('hex')}`;
+  const databaseName = generateDatabaseName();
   const databaseUrl = getDatabaseUrl(databaseName);
   await createDatabaseIfMissing(databaseName);
   await runNpmScript('migrate', { DATABASE_URL: databaseUrl });

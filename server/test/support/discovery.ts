@@ -1,4 +1,4 @@
-import { createLiveListing, createRange, holdAndPurchaseSpots } from './listings.js';
+import { createLiveListing, createRange } from './listings.js';
 import { createReviewer, createUser } from './users.js';
 
 /** Approves one listing per entry of `overridesList`, in order, and returns their seller. */
@@ -14,11 +14,6 @@ export async function createLiveListings(overridesList: object[]) {
 /** Titles are "Card 1" to "Card `count`". */
 export function createNumberedListings(count: number) {
   return createLiveListings(createRange(1, count).map(number => ({ title: `Card ${number}` })));
-}
-
-export async function sellSpots(listing, firstSpot: number, lastSpot: number) {
-  const buyer = await createUser({ balanceCents: listing.totalPriceCents });
-  await holdAndPurchaseSpots(buyer, listing, createRange(firstSpot, lastSpot));
 }
 
 export async function browseListings(user, query = {}) {

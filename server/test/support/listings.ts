@@ -1,13 +1,9 @@
-import sharp from 'sharp';
 import { runDueDraws } from '../../src/features/draws/run-draws.js';
-import { dependencies } from './test-server.js';
+import { buildListingInput, photo } from './inputs.js';
+import { dependencies, randomSource } from './test-server.js';
 import { createReviewer, createUser, getJson } from './users.js';
 
-export const photo = await sharp({
-  create: { width: 8, height: 8, channels: 3, background: 'teal' },
-})
-  .jpeg()
-  .toBuffer();
+export const SPOTS_TAKEN_ERROR = { code: 'spots_taken', message: 'Some spots were taken' };
 
 export function createRange(first: number, last: number) {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
@@ -19,23 +15,6 @@ export async function uploadPhoto(user) {
     .attach('photos', photo, 'photo.jpg')
     .expect(200);
   return body.urls[0];
-}
-
-/** Ten spots of 5.00 for 7 days, with a Buy It Now price of 60.00. */
-export function buildListingInput(overrides = {}) {
-  return {
-    title: 'Rookie card',
-    category: 'sports_cards',
-    condition: 'Graded',
-    description: 'Sharp corners.',
-    photoUrls: [],
-    totalPriceCents: 5_000,
-    spotCount: 10,
-    binPriceCents: (overrides.totalPriceCents ?? 5_000) + 1_000,
-    durationDays: 7,
-    shippingRegion: 'domestic',
-    ...overrides,
-  };
 }
 
 // In each listing returned below, `seller` is a user from `createUser`.
@@ -81,6 +60,26 @@ export async function createDrawnListing(overrides = {}) {
   return reloadListing(listing);
 }
 
+/** `loser` owns spots 1 to 6 and `winner` spots 7 to 10. Spot 7 is drawn. */
+export async function drawBetweenTwoBuyers() {
+  const listing = await createLiveListing();
+  const loser = await createUser({ balanceCents: 3_000 });
+  const winner = await createUser({ balanceCents: 2_000 });
+  await holdAndPurchaseSpots(loser, listing, createRange(1, 6));
+  await holdAndPurchaseSpots(winner, listing, createRange(7, 10));
+  randomSource.nextValue = 7;
+  await runDueDraws(dependencies);
+  return { listing, winner, loser };
+}
+
+/** The random source has recovered by the time this returns. */
+export async function createFailingDraw(overrides = {}) {
+  randomSource.isFailing = true;
+  const listing = await createDrawnListing(overrides);
+  randomSource.isFailing = false;
+  return listing;
+}
+
 export async function reloadListing(listing) {
   return {
     ...listing,
@@ -104,4 +103,23 @@ export async function holdAndPurchaseSpots(buyer, listing, spotNumbers: number[]
 
 export function buyItNow(buyer, listing) {
   return buyer.client.post(`/listings/${listing.id}/bin`);
+}
+
+export function holdRandomSpots(buyer, listing, randomSpotCount: number) {
+  return buyer.client.post(`/listings/${listing.id}/holds`).send({ randomSpotCount });
+}
+
+export async function createBuyerWithHolds(listing, spotNumbers: number[], balanceCents = 2_000) {
+  const buyer = await createUser({ balanceCents });
+  await holdSpots(buyer, listing, spotNumbers).expect(200);
+  return buyer;
+}
+
+export function cancelAsReviewer(reviewer, listing, reason = 'Counterfeit item') {
+  return reviewer.client.post(`/listings/${listing.id}/cancel`).send({ reason });
+}
+
+export async function sellSpots(listing, firstSpot: number, lastSpot: number) {
+  const buyer = await createUser({ balanceCents: listing.totalPriceCents });
+  await holdAndPurchaseSpots(buyer, listing, createRange(firstSpot, lastSpot));
 }

@@ -12,3 +12,19 @@ export function insertNotifications(user, notificationCount: number) {
   }));
   return runTransaction(db, tx => createNotifications(tx, notifications, clock.getCurrentTime()));
 }
+
+/** Returns the user's notifications, oldest first. */
+export async function listNotifications(user) {
+  const { rows } = await db.$client.query(
+    'select kind, body from notifications where user_id = $1 order by sequence',
+    [user.id],
+  );
+  return rows;
+}
+
+export async function listNotificationBodies(user, kind: string) {
+  const notifications = await listNotifications(user);
+  return notifications
+    .filter(notification => notification.kind === kind)
+    .map(notification => notification.body);
+}

@@ -1,32 +1,10 @@
 import { sessions } from '../../src/db/schema/accounts.js';
 import { processOrderDeadlines } from '../../src/features/orders/process-deadlines.js';
 import { addMilliseconds, DAY_MS } from '../../src/utils/time.js';
+import { buildAddress, buildCanadianAddress } from './inputs.js';
 import { buyItNow, createDrawnListing, createLiveListing } from './listings.js';
 import { clock, db, dependencies } from './test-server.js';
-import { createUser, getJson, listNotifications } from './users.js';
-
-export function buildAddress(overrides = {}) {
-  return {
-    recipientName: 'Maya Chen',
-    line1: '350 Fifth Avenue',
-    city: 'New York',
-    region: 'NY',
-    postalCode: '10118',
-    country: 'US',
-    ...overrides,
-  };
-}
-
-export function buildCanadianAddress(overrides = {}) {
-  return buildAddress({
-    line1: '24 Sussex Drive',
-    city: 'Ottawa',
-    region: 'ON',
-    postalCode: 'K1A 0B1',
-    country: 'CA',
-    ...overrides,
-  });
-}
+import { createUser, getJson } from './users.js';
 
 // In each order returned below, `buyer` and `seller` are users from `createUser`, and the other
 // fields are the buyer's view. `overrides` are listing fields, `buyer` and `seller`.
@@ -110,13 +88,6 @@ export async function processDeadlinesAt(isoTime: string) {
   clock.setTime(isoTime);
   await db.update(sessions).set({ expiresAt: addMilliseconds(clock.getCurrentTime(), DAY_MS) });
   return processOrderDeadlines(dependencies);
-}
-
-export async function listNotificationBodies(user, kind: string) {
-  const notifications = await listNotifications(user);
-  return notifications
-    .filter(notification => notification.kind === kind)
-    .map(notification => notification.body);
 }
 
 function buildDestination(order) {

@@ -3,11 +3,12 @@ import { reconcileTopups } from '../../src/features/payments/reconcile-topups.js
 import { settleTopup } from '../../src/features/payments/settle-topup.js';
 import { payoutJobs } from '../../src/features/payouts/jobs.js';
 import { createScheduler } from '../../src/jobs/scheduler.js';
+import { PASSWORD } from './inputs.js';
 import { createDeliveredOrder } from './orders.js';
 import { createPayPalAdapter } from './paypal/adapter.js';
 import { startPayPalServer } from './paypal/paypal-server.js';
 import { clock, createClient, dependencies } from './test-server.js';
-import { createReviewer, getJson, PASSWORD } from './users.js';
+import { createReviewer, getJson } from './users.js';
 
 /** From this call on, the test's server uses the real adapter and the returned loopback PayPal. */
 export async function connectPayPal() {

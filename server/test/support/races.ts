@@ -41,3 +41,7 @@ export async function countBlockedSessions() {
   );
   return rowCount;
 }
+
+export function getStatuses(responses) {
+  return responses.map(response => response.status);
+}

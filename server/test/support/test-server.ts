@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import type { Server } from 'node:http';
@@ -15,6 +14,7 @@ import { createApp } from '../../src/app.js';
 import { createDatabase } from '../../src/db/database.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { createLogger } from '../../src/logger.js';
+import { generateDatabaseName } from './database-name.js';
 import { FakeClock } from './fake-clock.js';
 import { FakeRandomSource } from './fake-random-source.js';
 
@@ -23,7 +23,7 @@ import { FakeRandomSource } from './fake-random-source.js';
 
 const PUBLIC_URL = 'http://api.spotlot.test';
 
-const databaseName = `spotlot_test_${randomBytes(6).toString('hex')}`;
+const databaseName = generateDatabaseName();
 const logger = createLogger(process.env.LOG_LEVEL ?? 'silent');
 const signingKey = generateSigningKey();
 

@@ -1,19 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { grantReviewer } from '../../src/features/accounts/grant-reviewer.js';
+import { buildSignUpInput } from './inputs.js';
 import { createClient, db, paymentProvider } from './test-server.js';
 
-export const PASSWORD = 'correct-password';
 const MAX_TOPUP_CENTS = 200_000;
-
-export function buildSignUpInput(overrides = {}) {
-  return {
-    email: `${randomUUID()}@example.com`,
-    password: PASSWORD,
-    dob: '1990-05-20',
-    country: 'US',
-    ...overrides,
-  };
-}
 
 /** Returns the user's fields, their `token` and a `client` that sends it. */
 export async function createUser({ balanceCents = 0, ...overrides } = {}) {
@@ -51,13 +40,4 @@ export async function getJson(user, url: string) {
 
 export async function getBalanceCents(user) {
   return (await getJson(user, '/wallet')).balanceCents;
-}
-
-/** Returns the user's notifications, oldest first. */
-export async function listNotifications(user) {
-  const { rows } = await db.$client.query(
-    'select kind, body from notifications where user_id = $1 order by sequence',
-    [user.id],
-  );
-  return rows;
 }

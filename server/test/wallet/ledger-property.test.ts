@@ -3,11 +3,18 @@ import { expect, it, vi } from 'vitest';
 import { sessions } from '../../src/db/schema/accounts.js';
 import { jobs } from '../../src/jobs.js';
 import { createScheduler } from '../../src/jobs/scheduler.js';
-import { buyItNow, createLiveListing, purchaseSpots } from '../support/listings.js';
-import { buildAddress, deliverOrder, shipOrder } from '../support/orders.js';
+import { buildAddress } from '../support/inputs.js';
+import {
+  buyItNow,
+  createLiveListing,
+  holdRandomSpots,
+  purchaseSpots,
+} from '../support/listings.js';
+import { deliverOrder, shipOrder } from '../support/orders.js';
+import { setPayoutMethod } from '../support/payments.js';
 import { expectBalancedLedger } from '../support/races.js';
 import { clearTables, clock, db, dependencies } from '../support/test-server.js';
-import { addFunds, createReviewer, createUser, getJson, PASSWORD } from '../support/users.js';
+import { addFunds, createReviewer, createUser, getJson } from '../support/users.js';
 
 const MEMBER_COUNT = 3;
 const CLOCK_ADVANCES_MINUTES = [1, 6, 24 * 60, 15 * 24 * 60];
@@ -17,9 +24,7 @@ const selectItem = (items, size) => items[size % items.length];
 async function createMember() {
   const member = await createUser({ balanceCents: 3_000 });
   await member.client.put('/me/address').send(buildAddress()).expect(200);
-  await member.client
-    .put('/wallet/payout-method')
-    .send({ email: member.email, password: PASSWORD });
+  await setPayoutMethod(member, member.email);
   return member;
 }
 
@@ -29,12 +34,6 @@ async function findItem(member, url, isMatch = () => true) {
 
 function findListing(member) {
   return findItem(member, '/listings', listing => listing.sellerId !== member.id);
-}
-
-function holdRandomSpots(member, listing, size) {
-  return member.client
-    .post(`/listings/${listing.id}/holds`)
-    .send({ randomSpotCount: 1 + (size % 16) });
 }
 
 /** Each returns its response, which may be a refusal, or undefined when it has nothing to act on. */
@@ -55,11 +54,12 @@ const OPERATIONS = {
   },
   async holdSpots({ member, size }) {
     const listing = await findListing(member);
-    return listing && holdRandomSpots(member, listing, size);
+    return listing && holdRandomSpots(member, listing, 1 + (size % 16));
   },
   async purchaseSpots({ member, size }) {
     const listing = await findListing(member);
-    const holds = listing && (await holdRandomSpots(member, listing, size)).body.activeHolds;
+    const holds =
+      listing && (await holdRandomSpots(member, listing, 1 + (size % 16))).body.activeHolds;
     return (
       holds &&
       purchaseSpots(

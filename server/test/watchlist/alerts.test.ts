@@ -4,10 +4,10 @@ import {
   sendAlmostFullAlerts,
   sendEndingSoonAlerts,
 } from '../../src/features/watchlist/send-alerts.js';
-import { sellSpots } from '../support/discovery.js';
-import { createLiveListing } from '../support/listings.js';
+import { startSelfExclusion } from '../support/accounts.js';
+import { createLiveListing, sellSpots } from '../support/listings.js';
+import { listNotifications } from '../support/notifications.js';
 import { clock, db, dependencies } from '../support/test-server.js';
-import { listNotifications } from '../support/users.js';
 import { createWatcher, unwatchListing, watchListing } from '../support/watchlist.js';
 
 const LAST_HOUR_START = '2027-01-17T11:00:00.000Z';
@@ -23,10 +23,6 @@ const ENDING_SOON_ALERT = {
 async function createWatchedListing() {
   const listing = await createLiveListing({ spotCount: 20 });
   return { listing, user: await createWatcher(listing) };
-}
-
-function startSelfExclusion(user, durationDays: number) {
-  return user.client.post('/me/self-exclusion').send({ durationDays }).expect(200);
 }
 
 describe('almost full', () => {
@@ -103,7 +99,7 @@ describe('almost full', () => {
 
   it('is discarded, not postponed, during self-exclusion', async () => {
     const { listing, user } = await createWatchedListing();
-    await startSelfExclusion(user, 1);
+    await startSelfExclusion(user, 1).expect(200);
     await sellSpots(listing, 1, 15);
     await sendAlmostFullAlerts(dependencies);
 
@@ -166,7 +162,7 @@ describe('ending soon', () => {
     'on day 7 of a %i-day self-exclusion sends %j',
     async (durationDays, expectedNotifications) => {
       const { user } = await createWatchedListing();
-      await startSelfExclusion(user, durationDays);
+      await startSelfExclusion(user, durationDays).expect(200);
 
       clock.setTime(LAST_HOUR_START);
       await sendEndingSoonAlerts(dependencies);

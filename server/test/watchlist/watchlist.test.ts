@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
-import { getTitles, sellSpots } from '../support/discovery.js';
+import { getTitles } from '../support/discovery.js';
 import {
   createFilledListing,
   createLiveListing,
   createPendingListing,
+  sellSpots,
 } from '../support/listings.js';
 import { createUser, getJson } from '../support/users.js';
 import { createWatcher, unwatchListing, watchListing } from '../support/watchlist.js';
@@ -13,10 +14,10 @@ async function listWatchedListings(user) {
 }
 
 it('lists the most recently watched listing first', async () => {
-  const older = await createLiveListing({ title: 'Watched second' });
+  const olderListing = await createLiveListing({ title: 'Watched second' });
   const user = await createWatcher(await createLiveListing({ title: 'Watched first' }));
 
-  await watchListing(user, older).expect(204);
+  await watchListing(user, olderListing).expect(204);
 
   expect(getTitles(await listWatchedListings(user))).toEqual(['Watched second', 'Watched first']);
 });

@@ -61,5 +61,4 @@ export const notifications = pgTable(
   ],
 );
 
-export type NotificationRow = typeof notifications.$inferSelect;
-export type NotificationKind = NotificationRow['kind'];
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

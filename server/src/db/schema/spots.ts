@@ -80,5 +80,3 @@ export const holdPeriods = pgTable(
   },
   table => [primaryKey({ columns: [table.listingId, table.userId] })],
 );
-
-export type EntryStatus = (typeof entryStatusEnum.enumValues)[number];

@@ -38,5 +38,3 @@ export const staffActions = pgTable(
     index('staff_actions_subject_index').on(table.subjectId, table.createdAt),
   ],
 );
-
-export type StaffActionRow = typeof staffActions.$inferSelect;

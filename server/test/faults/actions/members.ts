@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
-import { PASSWORD } from '../../production/sale-steps.js';
+import { buildSignUpInput, PASSWORD, photo } from '../../support/inputs.js';
 import type { Context, Member } from '../context.js';
 import { sendRequest } from '../requests.js';
-
-const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'navy' } })
-  .png()
-  .toBuffer();
 
 /** The member has an empty wallet, a payout method and one uploaded photo, and gets no mail. */
 export async function createMember(context: Context, country: Member['country']): Promise<Member> {
@@ -15,7 +10,7 @@ export async function createMember(context: Context, country: Member['country'])
   const member = { ...user, token };
 
   const form = new FormData();
-  form.append('photos', new Blob([photo]), 'photo.png');
+  form.append('photos', new Blob([photo]), 'photo.jpg');
   const upload = await sendRequest(context, { route: 'POST /media', member, body: form });
   member.photoUrls = upload.body.urls;
 
@@ -26,7 +21,7 @@ export async function createMember(context: Context, country: Member['country'])
 }
 
 async function signUp(context: Context, credentials: object, country: Member['country']) {
-  const body = { ...credentials, country, dob: '1990-05-20' };
+  const body = buildSignUpInput({ ...credentials, country });
   const response = await sendRequest(context, { route: 'POST /auth/signup', body });
   if (response.status === 200) {
     return response.body;

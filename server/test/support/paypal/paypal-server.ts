@@ -11,7 +11,7 @@ const CLIENT_ID = 'test-client-id';
 const CLIENT_SECRET = 'test-client-secret';
 const TOKEN_LIFETIME_SECONDS = 9 * 60 * 60;
 
-export type PayPalOperation =
+type PayPalOperation =
   | 'createToken'
   | 'createOrder'
   | 'getOrder'
@@ -25,7 +25,7 @@ export type PayPalOperation =
  * `disconnect` and `timeout` perform the operation and lose its response, by closing the
  * connection or never answering. A `Reply` is sent instead of performing the operation.
  */
-export type PayPalFault = 'disconnect' | 'timeout' | Reply;
+type PayPalFault = 'disconnect' | 'timeout' | Reply;
 
 interface OperationRequest {
   headers: IncomingHttpHeaders;

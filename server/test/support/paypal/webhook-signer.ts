@@ -3,7 +3,7 @@ import { createId, type Reply } from './replies.js';
 
 export const WEBHOOK_ID = 'TESTWEBHOOK1';
 
-export interface SignedWebhook {
+interface SignedWebhook {
   headers: Record<string, string>;
   rawBody: string;
 }
@@ -31,20 +31,6 @@ export function createWebhook(eventType: string, resource: object): SignedWebhoo
     'paypal-transmission-time': time,
   };
   return { headers, rawBody };
-}
-
-/** Posts the webhook to the Spotlot server at `serverUrl` and returns the response's status. */
-export async function deliverWebhook(
-  serverUrl: string,
-  { headers, rawBody }: SignedWebhook,
-): Promise<number> {
-  const response = await fetch(`${serverUrl}/webhooks/paypal`, {
-    method: 'POST',
-    headers,
-    body: rawBody,
-  });
-  await response.arrayBuffer();
-  return response.status;
 }
 
 export function handleVerifyWebhook(rawBody: string): Reply {

@@ -28,5 +28,6 @@ export default defineConfig({
     { name: 'flows', testDir: 'flows' },
     { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
+    { name: 'benchmark', testMatch: 'benchmark.spec.ts' },
   ],
 });

@@ -1,4 +1,4 @@
-import { formatDay, formatDuration } from '../../src/utils/time';
+import { formatDay, formatDuration, formatZonedDateTime } from '../../src/utils/time';
 
 it.each([
   [187_200_000, '2d 4h'],
@@ -17,4 +17,8 @@ it.each([
   ['2027-01-08T17:00Z', 'Jan 8, 2027'],
 ])('names %s as %s on January 10 in Toronto', (isoTime, expectedText) => {
   expect(formatDay(isoTime, Date.parse('2027-01-10T17:00Z'))).toBe(expectedText);
+});
+
+it("names the phone's time zone", () => {
+  expect(formatZonedDateTime('2027-01-11T00:42Z')).toMatch(/^Jan 10, 2027, 7:42\sPM EST$/);
 });

@@ -2,14 +2,8 @@ import { useState, type JSX } from 'react';
 import { RefreshControl } from 'react-native';
 import { useColors } from './useColors';
 
-/**
- * Shows the spinner for a pull to refresh only, not for background refetches. `topOffset` moves it
- * below a status bar that covers the scroll view.
- */
-export function useRefreshControl(
-  onRefresh?: () => unknown,
-  topOffset?: number,
-): JSX.Element | undefined {
+/** Shows the spinner for a pull to refresh only, not for background refetches. */
+export function useRefreshControl(onRefresh?: () => unknown): JSX.Element | undefined {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) {
@@ -26,7 +20,6 @@ export function useRefreshControl(
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={() => void refreshContent()}
-      progressViewOffset={topOffset}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

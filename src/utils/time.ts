@@ -24,6 +24,18 @@ export function formatDateTime(isoTime: string): string {
   return `${formatDate(isoTime)}, ${formatTime(isoTime)}`;
 }
 
+/** "Jan 10, 2027, 7:42 PM EST", for a time that members compare with the provider's UTC time. */
+export function formatZonedDateTime(isoTime: string): string {
+  return new Date(isoTime).toLocaleString('en-US', {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  });
+}
+
 /** "Today", "Yesterday" or the date. */
 export function formatDay(isoTime: string, nowMs: number): string {
   const today = dayjs(nowMs);

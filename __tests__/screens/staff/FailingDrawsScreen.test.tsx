@@ -63,6 +63,12 @@ it("leaves the cancellation of the reviewer's own listing to another reviewer", 
   expect(screen.getByText('By another reviewer')).toBeOnTheScreen();
 });
 
+it('leaves a due cancellation to another reviewer when the server refuses it', async () => {
+  await renderFailingDraw({ canCancel: false, cancellableAt: '2027-01-01T00:00:00.000Z' });
+
+  expect(screen.getByText('By another reviewer')).toBeOnTheScreen();
+});
+
 it('names the listing and the refund total before cancelling', async () => {
   await renderFailingDraw({ canCancel: true });
 

@@ -8,7 +8,7 @@ import { GUTTER, radii } from '../../config/theme';
 import { useColors } from '../../hooks/useColors';
 import type { Certificate, Listing } from '../../types/api';
 import { formatCount, formatHandle } from '../../utils/text';
-import { formatDateTime } from '../../utils/time';
+import { formatZonedDateTime } from '../../utils/time';
 import {
   Badge,
   Card,
@@ -50,7 +50,7 @@ export const CertificateCard = ({ certificate, listing }: CertificateData): JSX.
       )}
       <DetailRow label="Signed by" value={certificate.providerName} />
       <DetailRow label="Serial number" value={String(certificate.serialNumber)} />
-      <DetailRow label="Completed" value={formatDateTime(certificate.completedAt)} />
+      <DetailRow label="Completed" value={formatZonedDateTime(certificate.completedAt)} />
     </Column>
     <DashedDivider />
     <Column style={styles.section}>

@@ -1,5 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { useState, type JSX } from 'react';
+import { useEffect, useEffectEvent, useState, type JSX } from 'react';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { toApiError } from '../../services/apiError';
@@ -24,6 +24,9 @@ export const ModerationBar = ({ listing }: { listing: Listing }): JSX.Element =>
   const [isCancelling, setIsCancelling] = useState(false);
   // The switch moves at once, and moves back if the request fails.
   const requestedValue = featuring.isError ? undefined : featuring.originalArgs?.featured;
+  // Once the listing itself changes, the switch follows it again.
+  const forgetRequest = useEffectEvent(featuring.reset);
+  useEffect(() => forgetRequest(), [listing.featured]);
 
   const sendCancellation = async (reason: string): Promise<void> => {
     await cancelListing({ listingId: listing.id, reason }).unwrap();

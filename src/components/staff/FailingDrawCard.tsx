@@ -18,7 +18,9 @@ interface FailingDrawCardProps {
 
 const DrawTimes = ({ draw }: { draw: FailingDraw }): JSX.Element => {
   const nowMs = useServerTime(timeMs => timeMs);
-  const isOwnListing = useCurrentUser().id === draw.sellerId;
+  // Once `cancellableAt` has passed, only a conflict of interest prevents cancelling.
+  const needsOtherReviewer =
+    useCurrentUser().id === draw.sellerId || nowMs >= Date.parse(draw.cancellableAt);
 
   const describeDelay = (isoTime: string): string => {
     const delayMs = Date.parse(isoTime) - nowMs;
@@ -35,7 +37,7 @@ const DrawTimes = ({ draw }: { draw: FailingDraw }): JSX.Element => {
       {!draw.canCancel && (
         <DetailRow
           label="Can be cancelled"
-          value={isOwnListing ? 'By another reviewer' : describeDelay(draw.cancellableAt)}
+          value={needsOtherReviewer ? 'By another reviewer' : describeDelay(draw.cancellableAt)}
         />
       )}
     </Column>

@@ -17,7 +17,11 @@ export function createFakeDevice({
     },
     photoPicker: {
       pickPhotos: jest.fn(async () => ({ status: 'cancelled' })),
-      createFormPart: async photo => new Blob([photo.uri]),
+      async createUploadForm(fieldName, photo) {
+        const formData = new FormData();
+        formData.append(fieldName, new Blob([photo.uri]));
+        return formData;
+      },
     },
     DateTimePicker: props => <View testID="date-time-picker" {...props} />,
     InAppBrowser: props => <View testID="in-app-browser" {...props} />,

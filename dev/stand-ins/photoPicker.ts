@@ -20,8 +20,10 @@ export const photoPicker: PhotoPicker = {
       input.click();
     }),
 
-  async createFormPart({ uri, name, type }) {
+  async createUploadForm(fieldName, { uri, name, type }) {
     const response = await fetch(uri);
-    return new File([await response.blob()], name, { type });
+    const formData = new FormData();
+    formData.append(fieldName, new File([await response.blob()], name, { type }));
+    return formData;
   },
 };

@@ -112,8 +112,7 @@ function useUploadPhoto(): (photoId: string, onProgress: (ratio: number) => void
     if (!photo?.localFile || photo.url !== null) {
       return;
     }
-    const formData = new FormData();
-    formData.append('photos', await photoPicker.createFormPart(photo.localFile));
+    const formData = await photoPicker.createUploadForm('photos', photo.localFile);
     const { urls } = await sendPhotos({ formData, onProgress }).unwrap();
     store.dispatch(photoUploaded({ id: photoId, url: urls[0] ?? null }));
   };

@@ -39,5 +39,9 @@ export const photoPicker: PhotoPicker = {
   },
 
   // React Native's FormData reads the file from its URI.
-  createFormPart: photo => Promise.resolve(photo),
+  createUploadForm(fieldName, photo) {
+    const formData = new FormData();
+    formData.append(fieldName, photo);
+    return Promise.resolve(formData);
+  },
 };

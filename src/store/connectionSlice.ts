@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 /** Smaller differences are network latency, and applying them would make countdowns jump. */
 const MIN_OFFSET_CHANGE_MS = 1_500;
 
-export interface ConnectionState {
+interface ConnectionState {
   isConnected: boolean;
   isServerReachable: boolean;
   /** Server time minus the phone's time. */

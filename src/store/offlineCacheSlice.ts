@@ -5,7 +5,7 @@ import { api } from '../services/api';
 const MAX_ENTRY_COUNT = 30;
 const MAX_CHARACTER_COUNT = 400_000;
 
-export interface OfflineCacheEntry {
+interface OfflineCacheEntry {
   cacheKey: string;
   endpointName: string;
   arg: unknown;

@@ -15,8 +15,8 @@ export type PhotoPickerResult =
 
 export interface PhotoPicker {
   pickPhotos: (source: PhotoSource, maxCount: number) => Promise<PhotoPickerResult>;
-  /** Returns the value to append to a multipart form. */
-  createFormPart: (photo: PickedPhoto) => Promise<PickedPhoto | Blob>;
+  /** Returns a multipart form that holds the photo's file under `fieldName`. */
+  createUploadForm: (fieldName: string, photo: PickedPhoto) => Promise<FormData>;
 }
 
 /** The picker is open for as long as it is mounted. */

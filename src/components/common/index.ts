@@ -42,6 +42,7 @@ export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Skeleton';
 export * from './StatisticRow';
+export * from './StepNode';
 export * from './Stepper';
 export * from './SwitchRow';
 export * from './Text';

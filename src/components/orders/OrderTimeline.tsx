@@ -1,13 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import { radii } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useColors';
 import type { Order } from '../../types/api';
 import { buildOrderTimeline, type TimelineStep } from '../../utils/orderTimeline';
 import { formatMonthDay } from '../../utils/time';
-import { Column, Icon, Row, Text } from '../common';
+import { Column, Row, StepNode, Text } from '../common';
 
 export const OrderTimeline = ({ order }: { order: Order }): JSX.Element => {
   const steps = buildOrderTimeline(order);
@@ -33,13 +30,7 @@ const TimelineRow = ({ step, isLast }: { step: TimelineStep; isLast: boolean }):
       align="stretch"
     >
       <Column gap={0} align="center">
-        <View style={[styles.node, styles[state]]}>
-          {state === 'complete' && (
-            <Icon icon={Check} size={14} strokeWidth={3} color="onPrimary" />
-          )}
-          {state === 'cancelled' && <Icon icon={X} size={14} strokeWidth={3} color="onPrimary" />}
-          {state === 'current' && <View style={styles.dot} />}
-        </View>
+        <StepNode state={state} />
         {!isLast && <View style={[styles.connector, state === 'complete' && styles.complete]} />}
       </Column>
       <Column gap={0} isFlexible style={[styles.labels, !isLast && styles.spacing]}>
@@ -60,18 +51,7 @@ const TimelineRow = ({ step, isLast }: { step: TimelineStep; isLast: boolean }):
 };
 
 const useStyles = createStylesHook(colors => ({
-  node: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-  },
   complete: { backgroundColor: colors.primary },
-  current: { borderWidth: 2, borderColor: colors.primary },
-  upcoming: { borderWidth: 1.5, borderColor: colors.borderStrong },
-  cancelled: { backgroundColor: colors.danger },
-  dot: { width: 12, height: 12, borderRadius: radii.full, backgroundColor: colors.primary },
   connector: {
     flex: 1,
     width: 2,

@@ -1,10 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import { radii } from '../../config/theme';
 import { LISTING_STEPS, STEP_DETAILS, type ListingStep } from '../../constants/listingForm';
 import { createStylesHook } from '../../hooks/useColors';
-import { Icon, Row, Text, Touchable } from '../common';
+import { Row, StepNode, Text, Touchable } from '../common';
 
 interface StepIndicatorProps {
   currentStep: ListingStep;
@@ -32,6 +30,7 @@ export const StepIndicator = ({ currentStep, onSelect }: StepIndicatorProps): JS
         const { label } = STEP_DETAILS[step];
         const isCurrent = index === currentIndex;
         const isComplete = index < currentIndex;
+        const inactiveState = isComplete ? 'complete' : 'upcoming';
         const inactiveColor = isComplete ? 'text' : 'textSecondary';
         return (
           <Touchable
@@ -45,16 +44,7 @@ export const StepIndicator = ({ currentStep, onSelect }: StepIndicatorProps): JS
           >
             <Row gap={4}>
               {renderConnector(index)}
-              <View
-                style={[
-                  styles.node,
-                  index <= currentIndex && styles.reachedNode,
-                  isComplete && styles.filled,
-                ]}
-              >
-                {isComplete && <Icon icon={Check} size={14} strokeWidth={3} color="onPrimary" />}
-                {isCurrent && <View style={[styles.dot, styles.filled]} />}
-              </View>
+              <StepNode state={isCurrent ? 'current' : inactiveState} />
               {renderConnector(index + 1)}
             </Row>
             <Text
@@ -76,17 +66,6 @@ const useStyles = createStylesHook(colors => ({
   steps: { paddingTop: 6 },
   step: { flex: 1, gap: 4 },
   connector: { flex: 1, height: 2, backgroundColor: colors.border },
-  node: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    borderWidth: 1.5,
-    borderColor: colors.borderStrong,
-  },
-  reachedNode: { borderWidth: 2, borderColor: colors.primary },
-  dot: { width: 12, height: 12, borderRadius: radii.full },
   filled: { backgroundColor: colors.primary },
   hidden: { opacity: 0 },
 }));

@@ -15,6 +15,8 @@ for (const state of listScreenStates()) {
       await page.setViewportSize(viewport);
       for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
+        // The page learns of a new size or theme only when it renders a frame.
+        await page.evaluate(() => new Promise(requestAnimationFrame));
         await waitForStablePage(page);
         await page.screenshot({
           path: path.join(

@@ -73,7 +73,13 @@ export const StackHeader = ({
           <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
         )}
       </Row>
-      <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text
+        role="heading"
+        variant="headline"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
         {title}
       </Text>
       <Row justify="flex-end" style={{ minWidth: sideWidth }}>

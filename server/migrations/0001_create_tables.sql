@@ -375,8 +375,8 @@ CREATE INDEX "photos_deletion_due_index" ON "photos" USING btree ("deletion_due_
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_email_due_index" ON "notifications" USING btree ("email_due_at") WHERE "notifications"."email_due_at" is not null;--> statement-breakpoint
-CREATE INDEX "orders_buyer_index" ON "orders" USING btree ("buyer_id","closed_at","sequence");--> statement-breakpoint
-CREATE INDEX "orders_seller_index" ON "orders" USING btree ("seller_id","closed_at","sequence");--> statement-breakpoint
+CREATE INDEX "orders_buyer_index" ON "orders" USING btree ("buyer_id","closed_at","sequence","id");--> statement-breakpoint
+CREATE INDEX "orders_seller_index" ON "orders" USING btree ("seller_id","closed_at","sequence","id");--> statement-breakpoint
 CREATE INDEX "orders_seller_history_index" ON "orders" USING btree ("seller_id","status","cancel_reason");--> statement-breakpoint
 CREATE INDEX "orders_deadline_due_index" ON "orders" USING btree ("deadline_due_at") WHERE "orders"."deadline_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "topups_reconcile_due_index" ON "topups" USING btree ("reconcile_due_at") WHERE "topups"."reconcile_due_at" is not null;--> statement-breakpoint

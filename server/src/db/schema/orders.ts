@@ -73,8 +73,8 @@ export const orders = pgTable(
       'orders_voided_earnings_check',
       sql`(${table.status} = 'cancelled') = (${table.earningsStatus} = 'voided')`,
     ),
-    index('orders_buyer_index').on(table.buyerId, table.closedAt, table.sequence),
-    index('orders_seller_index').on(table.sellerId, table.closedAt, table.sequence),
+    index('orders_buyer_index').on(table.buyerId, table.closedAt, table.sequence, table.id),
+    index('orders_seller_index').on(table.sellerId, table.closedAt, table.sequence, table.id),
     index('orders_seller_history_index').on(table.sellerId, table.status, table.cancelReason),
     index('orders_deadline_due_index')
       .on(table.deadlineDueAt)

@@ -13,7 +13,7 @@ const isHeld = gt(spots.heldUntil, bindParameter('now'));
 const isOwn = eq(spots.userId, bindParameter('userId'));
 
 function aggregateSpots<Item>(item: SQL, condition: SQL | undefined): SQL<Item[]> {
-  return sql`coalesce(json_agg(${item} order by ${spots.number}) filter (where ${condition}), '[]')`;
+  return sql`coalesce(to_json(array_agg(${item} order by ${spots.number}) filter (where ${condition})), '[]')`;
 }
 
 // Aggregated in PostgreSQL, so that a poll transfers one row instead of up to 1,000.

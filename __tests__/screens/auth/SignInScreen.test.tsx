@@ -63,3 +63,9 @@ it.each([
 
   expect(getCurrentRoute().name).toBe(expectedRouteName);
 });
+
+it('keeps the keyboard open on the way to the password', async () => {
+  await renderApp('SignIn', undefined, { user: null });
+
+  expect(await screen.findByLabelText('Email')).toHaveProp('submitBehavior', 'submit');
+});

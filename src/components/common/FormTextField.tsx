@@ -38,6 +38,7 @@ export const FormEmailField = <Values extends FieldValues>(
 ): JSX.Element => (
   <FormTextField
     icon={Mail}
+    placeholder="you@example.com"
     keyboardType="email-address"
     autoComplete="email"
     autoCapitalize="none"

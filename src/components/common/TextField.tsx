@@ -58,6 +58,8 @@ export const TextField = ({
           maxFontSizeMultiplier={MAX_BODY_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+          // The default would close the keyboard before the next field takes the focus.
+          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

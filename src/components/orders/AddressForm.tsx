@@ -158,7 +158,6 @@ const AddressField = ({ form, nextName, ...props }: AddressFieldProps): JSX.Elem
     autoCapitalize="words"
     autoCorrect={false}
     returnKeyType={nextName ? 'next' : 'done'}
-    submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
     onSubmitEditing={() => nextName && form.setFocus(nextName)}
     {...props}
   />

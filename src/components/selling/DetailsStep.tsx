@@ -28,7 +28,6 @@ export const DetailsStep = ({ form, values }: DetailsStepProps): JSX.Element => 
         hint={formatLength('title')}
         autoCapitalize="words"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('condition')}
       />
       <CategoryField control={control} />
@@ -40,7 +39,6 @@ export const DetailsStep = ({ form, values }: DetailsStepProps): JSX.Element => 
           label="Condition"
           placeholder={values.category ? 'Type it, or pick one below' : 'New, used, graded…'}
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('description')}
         />
         {values.category && (

@@ -34,7 +34,6 @@ export const ChangePasswordScreen = (): JSX.Element => {
             label="Current password"
             autoFocus
             returnKeyType="next"
-            submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('newPassword')}
           />
           <NewPasswordField

@@ -33,7 +33,6 @@ export const ForgotPasswordScreen = ({
         control={form.control}
         name="email"
         label="Account email"
-        placeholder="you@example.com"
         autoFocus
         returnKeyType="send"
         onSubmitEditing={() => void submitForm()}

@@ -41,10 +41,8 @@ export const SignInScreen = ({ navigation }: StackScreenProps<'SignIn'>): JSX.El
         control={form.control}
         name="email"
         label="Email"
-        placeholder="you@example.com"
         textContentType="username"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormPasswordField

@@ -55,10 +55,8 @@ export const SignUpScreen = ({ navigation }: StackScreenProps<'SignUp'>): JSX.El
         control={form.control}
         name="email"
         label="Email"
-        placeholder="you@example.com"
         textContentType="username"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <NewPasswordField
@@ -66,7 +64,6 @@ export const SignUpScreen = ({ navigation }: StackScreenProps<'SignUp'>): JSX.El
         name="password"
         label="Password"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('dob')}
       />
       <BirthDateField control={form.control} />

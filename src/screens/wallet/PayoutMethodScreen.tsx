@@ -44,10 +44,8 @@ export const PayoutMethodScreen = (): JSX.Element => {
             control={form.control}
             name="email"
             label="PayPal email"
-            placeholder="you@example.com"
             hint="Check it carefully. A paid withdrawal can't be recalled."
             returnKeyType="next"
-            submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('password')}
           />
           <FormPasswordField
